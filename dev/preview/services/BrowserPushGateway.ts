@@ -1,0 +1,33 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { PermissionStatus } from '../../../src/services';
+import { FakePushGateway } from '../../standIns/FakePushGateway';
+
+const PUSH_TOKEN_KEY = 'airnook.pushToken';
+
+const PERMISSION_STATUSES: Record<NotificationPermission, PermissionStatus> = {
+  granted: 'granted',
+  denied: 'denied',
+  default: 'undetermined',
+};
+
+/** Stores its token in the browser and follows the browser's permission. */
+export class BrowserPushGateway extends FakePushGateway {
+  override async getPushToken(): Promise<string> {
+    const token = localStorage.getItem(PUSH_TOKEN_KEY) ?? createUuid();
+    localStorage.setItem(PUSH_TOKEN_KEY, token);
+    return token;
+  }
+
+  override async getPermissionStatus(): Promise<PermissionStatus> {
+    return PERMISSION_STATUSES[Notification.permission];
+  }
+
+  override async requestPermission(): Promise<PermissionStatus> {
+    return PERMISSION_STATUSES[await Notification.requestPermission()];
+  }
+
+  override async openSystemSettings(): Promise<void> {
+    alert("Allow notifications in this browser's site settings.");
+  }
+}
