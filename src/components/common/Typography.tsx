@@ -1,0 +1,48 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import {
+  getContentColor,
+  textStyles,
+  useTheme,
+  type ContentColor,
+  type TextVariant,
+} from '../../theme';
+
+export interface TypographyProps extends TextProps {
+  variant?: TextVariant;
+  color?: ContentColor;
+  align?: 'left' | 'center' | 'right';
+}
+
+// Display sizes are legible already, and sit in rings of a fixed diameter.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  gauge: 1.1,
+  hero: 1.2,
+  title: 1.3,
+};
+
+export function Typography({
+  variant = 'body',
+  color = 'primary',
+  align,
+  style,
+  ...textProps
+}: TypographyProps) {
+  const theme = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[
+        styles.text,
+        textStyles[variant],
+        { color: getContentColor(theme, color), textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, includeFontPadding: false },
+});

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const TICK_INTERVAL_MS = 30_000;
+
+/** The current time in epoch milliseconds; re-renders the caller every 30 s. */
+export function useCurrentTime(): number {
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return now;
+}

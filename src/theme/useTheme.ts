@@ -1,0 +1,26 @@
+import { createContext, useContext } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useSettingsStore } from '../store/settingsStore';
+import {
+  darkHeroTheme,
+  darkTheme,
+  lightHeroTheme,
+  lightTheme,
+  type Theme,
+} from './themes';
+
+/** True for descendants of a hero card, which get the on-gradient theme. */
+export const IsOnHeroContext = createContext(false);
+
+export function useTheme(): Theme {
+  const systemScheme = useColorScheme();
+  const appearance = useSettingsStore(settings => settings.appearance);
+  const isOnHero = useContext(IsOnHeroContext);
+
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  if (scheme === 'dark') {
+    return isOnHero ? darkHeroTheme : darkTheme;
+  }
+  return isOnHero ? lightHeroTheme : lightTheme;
+}
