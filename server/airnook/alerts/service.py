@@ -1,0 +1,132 @@
+"""Creates and clears alerts, in the transaction of their cause."""
+
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import sqlalchemy as sa
+
+from airnook.accounts.models import User
+from airnook.alerts.models import Alert, AlertType
+from airnook.alerts.schemas import AlertOut
+from airnook.database import db
+from airnook.devices.access import DEVICE_ACCESS
+from airnook.jobs import enqueue_job
+from airnook.metrics.definitions import Direction, Metric, format_measurement
+from airnook.realtime.events import queue_user_events
+from airnook.shares.models import Share
+
+MAIL_FALLBACK_DELAY = timedelta(minutes=2)
+
+
+@dataclass(frozen=True)
+class AlarmDetails:
+    metric: Metric
+    value: float
+    threshold: float
+    direction: Direction
+
+
+@dataclass(frozen=True)
+class AlertDraft:
+    """An alert before it has recipients. With `alarm`, the message is written per recipient."""
+
+    type: AlertType
+    title: str
+    created_at: datetime
+    message: str = ""
+    alarm: AlarmDetails | None = None
+    cause_id: UUID | None = None
+    device_id: UUID | None = None
+    home_id: UUID | None = None
+    share: Share | None = None
+    cleared_at: datetime | None = None
+    # Listed in Alerts, but never pushed or mailed.
+    silent: bool = False
+
+
+def is_notification_enabled(user: User, alert_type: AlertType) -> bool:
+    return {
+        AlertType.ALARM: user.notify_alarm,
+        AlertType.OFFLINE: user.notify_offline,
+        AlertType.CONSUMABLE: user.notify_consumable,
+        AlertType.INVITE: user.notify_invite,
+        AlertType.OUTDOOR: user.notify_outdoor,
+    }[alert_type]
+
+
+def describe_alarm(alarm: AlarmDetails, user: User) -> str:
+    value = format_measurement(alarm.metric, alarm.value, user.temperature_unit)
+    threshold = format_measurement(alarm.metric, alarm.threshold, user.temperature_unit)
+    return f"{value}, {alarm.direction} your limit of {threshold}"
+
+
+def build_alert(draft: AlertDraft, user: User, now: datetime) -> Alert:
+    notification_due = not draft.silent and is_notification_enabled(user, draft.type)
+    return Alert(
+        user_id=user.id,
+        type=draft.type,
+        title=draft.title,
+        message=describe_alarm(draft.alarm, user) if draft.alarm else draft.message,
+        cause_id=draft.cause_id,
+        device_id=draft.device_id,
+        home_id=draft.home_id,
+        share=draft.share,
+        created_at=draft.created_at,
+        cleared_at=draft.cleared_at,
+        notification_due=notification_due,
+        mail_due_at=now + MAIL_FALLBACK_DELAY if notification_due and draft.alarm else None,
+        **(vars(draft.alarm) if draft.alarm else {}),
+    )
+
+
+def queue_alert_events(alerts: Sequence[Alert]) -> None:
+    queue_user_events(
+        "alert", [(alert.user_id, AlertOut.model_validate(alert)) for alert in alerts]
+    )
+
+
+def create_alerts(deliveries: Sequence[tuple[AlertDraft, User]], now: datetime) -> None:
+    alerts = [build_alert(draft, user, now) for draft, user in deliveries]
+    db.session.add_all(alerts)
+    db.session.flush()
+    queue_alert_events(alerts)
+    if any(alert.notification_due for alert in alerts):
+        enqueue_job("deliver_notifications")
+
+
+def get_device_recipients(device_ids: Collection[UUID | None]) -> dict[UUID | None, list[User]]:
+    recipients = defaultdict(list)
+    for device_id, user in db.session.execute(
+        sa.select(DEVICE_ACCESS.c.device_id, User)
+        .join(User, User.id == DEVICE_ACCESS.c.user_id)
+        .where(
+            DEVICE_ACCESS.c.device_id == sa.any_(sa.literal(list(device_ids), sa.ARRAY(sa.Uuid)))
+        )
+    ):
+        recipients[device_id].append(user)
+    return recipients
+
+
+def create_device_alerts(drafts: Sequence[AlertDraft], now: datetime) -> None:
+    """Give each draft to the owner and the members of its device."""
+    if drafts:
+        recipients = get_device_recipients({draft.device_id for draft in drafts})
+        create_alerts(
+            [(draft, user) for draft in drafts for user in recipients[draft.device_id]], now
+        )
+
+
+def clear_alerts(cleared_at_by_cause_id: Mapping[UUID, datetime]) -> None:
+    if not cleared_at_by_cause_id:
+        return
+    cause_ids = sa.literal(list(cleared_at_by_cause_id), sa.ARRAY(sa.Uuid))
+    alerts = db.session.scalars(
+        sa.select(Alert).where(Alert.cause_id == sa.any_(cause_ids), Alert.cleared_at.is_(None))
+    ).all()
+    for alert in alerts:
+        assert alert.cause_id is not None
+        alert.cleared_at = max(cleared_at_by_cause_id[alert.cause_id], alert.created_at)
+    queue_alert_events(alerts)
