@@ -1,9 +1,6 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { PermissionStatus } from '../../../src/services';
+import { getInstallationId } from '../../../src/services/getInstallationId';
 import { FakePushGateway } from '../../standIns/FakePushGateway';
-
-const PUSH_TOKEN_KEY = 'airnook.pushToken';
 
 const PERMISSION_STATUSES: Record<NotificationPermission, PermissionStatus> = {
   granted: 'granted',
@@ -14,9 +11,7 @@ const PERMISSION_STATUSES: Record<NotificationPermission, PermissionStatus> = {
 /** Stores its token in the browser and follows the browser's permission. */
 export class BrowserPushGateway extends FakePushGateway {
   override async getPushToken(): Promise<string> {
-    const token = localStorage.getItem(PUSH_TOKEN_KEY) ?? createUuid();
-    localStorage.setItem(PUSH_TOKEN_KEY, token);
-    return token;
+    return getInstallationId(localStorage);
   }
 
   override async getPermissionStatus(): Promise<PermissionStatus> {
