@@ -96,6 +96,15 @@ describe.each([
         ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
       });
 
+      test.each(Object.entries(heroTheme.tones))(
+        '%s text is legible',
+        (_toneName, { text }) => {
+          expect(calculateContrast(text, startColor)).toBeGreaterThanOrEqual(
+            MIN_TEXT_CONTRAST,
+          );
+        },
+      );
+
       test('secondary text is legible on a tile in the middle', () => {
         const middleLayers = [startColor, `${endColor}80`];
 

@@ -125,8 +125,8 @@ export const darkTheme: Theme = {
 function createHeroTheme(base: Theme, secondaryText: string): Theme {
   const text = '#FFFFFF';
   const tile = '#FFFFFF1A';
-  const createHeroTone = (fill: string): ToneColors => ({
-    text,
+  const createHeroTone = (fill: string, darkText = fill): ToneColors => ({
+    text: base.isDark ? darkText : text,
     fill,
     tint: tile,
   });
@@ -144,9 +144,9 @@ function createHeroTheme(base: Theme, secondaryText: string): Theme {
       sun: '#FCD34D',
     },
     tones: {
-      good: createHeroTone(base.isDark ? '#34D399' : '#6EE7B7'),
+      good: createHeroTone(base.isDark ? '#34D399' : '#6EE7B7', '#6EE7B7'),
       moderate: createHeroTone('#FBBF24'),
-      poor: createHeroTone(base.isDark ? '#F87171' : '#FCA5A5'),
+      poor: createHeroTone(base.isDark ? '#F87171' : '#FCA5A5', '#FCA5A5'),
       info: createHeroTone('#93C5FD'),
       neutral: createHeroTone('#CBD5E1'),
     },

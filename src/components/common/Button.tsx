@@ -74,7 +74,7 @@ export function Button({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isDark }) => ({
   button: {
     minHeight: sizes.control,
     minWidth: sizes.touchTarget,
@@ -92,7 +92,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   secondary: {
     borderWidth: 1,
     borderColor: colors.track,
-    backgroundColor: colors.inset,
+    backgroundColor: isDark ? colors.inset : colors.card,
   },
   danger: { backgroundColor: colors.danger },
   text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },

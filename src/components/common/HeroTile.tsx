@@ -44,11 +44,12 @@ export function HeroTile({
 const useStyles = createStyleHook(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    alignSelf: 'stretch',
+    minWidth: '28%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     borderRadius: radii.tile,
     backgroundColor: colors.card,
   },

@@ -42,6 +42,7 @@ export function Notice({ message, tone = 'poor', icon, action }: NoticeProps) {
           aria-live="polite"
           variant="label"
           color={tone}
+          style={styles.message}
         >
           {message}
         </Typography>
@@ -57,4 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.tile,
   },
+  message: { fontSize: 13, lineHeight: 20 },
 });

@@ -22,6 +22,8 @@ interface SegmentedControlProps<
 
 // Below this window width, divided by the font scale, only the labels fit.
 const MIN_WIDTH_FOR_ICONS = 350;
+// Segments with labels up to this length have equal widths.
+const SHORT_LABEL_LENGTH = 4;
 
 function getSegmentColor(
   isSelected: boolean,
@@ -44,6 +46,9 @@ export function SegmentedControl<Value extends OptionValue>({
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasShortLabels = options.every(
+    option => option.label.length <= SHORT_LABEL_LENGTH,
+  );
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -60,7 +65,7 @@ export function SegmentedControl<Value extends OptionValue>({
             busy={isPending}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasShortLabels && styles.equalTarget]}
           >
             <View
               style={[
@@ -102,6 +107,7 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
+  equalTarget: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -97,8 +97,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     fontSize: textStyles.body.fontSize,
     includeFontPadding: false,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   revealButton: { marginHorizontal: -spacing.md },
 }));
