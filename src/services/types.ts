@@ -14,7 +14,7 @@ export interface TokenStorage {
   removeToken(): Promise<void>;
 }
 
-/** Synchronous storage, in the shape that zustand and React Query persist to. */
+/** Synchronous, unencrypted storage for settings and cached responses. */
 export interface KeyValueStorage {
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;
@@ -34,7 +34,8 @@ export interface PushNotification {
   id: string;
   title: string;
   body: string;
-  type: string;
+  /** The alert type, or null for a test notification. */
+  type: string | null;
   alertId: string | null;
   deviceId: string | null;
 }

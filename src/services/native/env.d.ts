@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const AIRNOOK_SERVER_URL: string | undefined;
+}
