@@ -1,0 +1,14 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/background" />
+    <item android:width="96dp" android:height="96dp" android:gravity="center">
+        <shape>
+            <corners android:radius="29dp" />
+            <gradient android:angle="315" android:startColor="#34D399" android:endColor="#047857" />
+        </shape>
+    </item>
+    <item
+        android:width="144dp"
+        android:height="144dp"
+        android:drawable="@drawable/ic_launcher_foreground"
+        android:gravity="center" />
+</layer-list>
