@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { authenticateAccount, type Account } from '../../e2e/support/accounts';
 import { test as baseTest, expect } from '../../e2e/support/fixtures';
 import { PROJECT_DIRECTORY } from '../stack/serverCommand';
 import { saveContactSheet } from './contactSheet';
@@ -20,6 +21,8 @@ interface CaptureOptions {
 }
 
 interface Fixtures {
+  /** The furnished home with 30 days of history. Scenes must not change it. */
+  demoAccount: Account;
   /** Saves the current screen in every variant, and a sheet of them all. */
   capture(name: string, options?: CaptureOptions): Promise<void>;
 }
@@ -40,6 +43,13 @@ async function extendViewport(page: Page): Promise<void> {
 }
 
 export const scene = baseTest.extend<Fixtures>({
+  demoAccount: async ({ request, devApi }, provide) => {
+    const credentials = await devApi.get('/dev/demo-login');
+    await provide(
+      await authenticateAccount(request, '/auth/login', credentials),
+    );
+  },
+
   capture: async ({ page, context, browser }, provide, testInfo) => {
     const session = await context.newCDPSession(page);
     await applyVariant(page, session, DEFAULT_VARIANT);

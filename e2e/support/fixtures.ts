@@ -12,6 +12,8 @@ import {
   type Account,
   type Credentials,
 } from './accounts';
+import { ApiClient } from './ApiClient';
+import { FakeDeviceCloud } from './FakeDeviceCloud';
 import { monitorContext } from './monitorContext';
 
 type SignUpFields = Partial<Credentials> & { displayName?: string };
@@ -19,6 +21,9 @@ type SignUpFields = Partial<Credentials> & { displayName?: string };
 interface Fixtures {
   /** Console errors and warnings. Any that remain fail the test. */
   consoleProblems: string[];
+  /** A client without a token, for the routes under `/dev`. */
+  devApi: ApiClient;
+  deviceCloud: FakeDeviceCloud;
   createAccount(fields?: SignUpFields): Promise<Account>;
   /** A new account with one empty home. */
   account: Account;
@@ -38,6 +43,14 @@ export const test = baseTest.extend<Fixtures>({
     },
     { auto: true },
   ],
+
+  devApi: async ({ request }, provide) => {
+    await provide(new ApiClient(request));
+  },
+
+  deviceCloud: async ({ devApi }, provide) => {
+    await provide(new FakeDeviceCloud(devApi));
+  },
 
   createAccount: async ({ request, timezoneId }, provide) => {
     await provide(fields => {
