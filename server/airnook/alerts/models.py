@@ -65,3 +65,7 @@ class Alert(Base):
     user: Mapped[User] = relationship()
     device: Mapped[Device | None] = relationship()
     share: Mapped[Share | None] = relationship()
+
+    @property
+    def device_name(self) -> str | None:
+        return self.device.name if self.device else None

@@ -20,6 +20,7 @@ class AlertOut(Schema):
     user_id: UUID
     type: AlertType
     device_id: UUID | None
+    device_name: str | None
     home_id: UUID | None
     share: AlertShareOut | None
     title: str

@@ -7,12 +7,15 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import sqlalchemy as sa
+from sqlalchemy.orm.attributes import set_committed_value
 
 from airnook.accounts.models import User
 from airnook.alerts.models import Alert, AlertType
 from airnook.alerts.schemas import AlertOut
+from airnook.bulk import match_any
 from airnook.database import db
 from airnook.devices.access import DEVICE_ACCESS
+from airnook.devices.models import Device
 from airnook.jobs import enqueue_job
 from airnook.metrics.definitions import Direction, Metric, format_measurement
 from airnook.realtime.events import queue_user_events
@@ -83,6 +86,12 @@ def build_alert(draft: AlertDraft, user: User, now: datetime) -> Alert:
 
 
 def queue_alert_events(alerts: Sequence[Alert]) -> None:
+    device_ids = {alert.device_id for alert in alerts}
+    devices = db.session.scalars(sa.select(Device).where(Device.id.in_(device_ids)))
+    devices_by_id: dict[UUID | None, Device] = {device.id: device for device in devices}
+    for alert in alerts:
+        # Replaces one lazy load per alert.
+        set_committed_value(alert, "device", devices_by_id.get(alert.device_id))
     queue_user_events(
         "alert", [(alert.user_id, AlertOut.model_validate(alert)) for alert in alerts]
     )
@@ -102,9 +111,7 @@ def get_device_recipients(device_ids: Collection[UUID | None]) -> dict[UUID | No
     for device_id, user in db.session.execute(
         sa.select(DEVICE_ACCESS.c.device_id, User)
         .join(User, User.id == DEVICE_ACCESS.c.user_id)
-        .where(
-            DEVICE_ACCESS.c.device_id == sa.any_(sa.literal(list(device_ids), sa.ARRAY(sa.Uuid)))
-        )
+        .where(match_any(DEVICE_ACCESS.c.device_id, device_ids))
     ):
         recipients[device_id].append(user)
     return recipients
@@ -122,10 +129,8 @@ def create_device_alerts(drafts: Sequence[AlertDraft], now: datetime) -> None:
 def clear_alerts(cleared_at_by_cause_id: Mapping[UUID, datetime]) -> None:
     if not cleared_at_by_cause_id:
         return
-    cause_ids = sa.literal(list(cleared_at_by_cause_id), sa.ARRAY(sa.Uuid))
-    alerts = db.session.scalars(
-        sa.select(Alert).where(Alert.cause_id == sa.any_(cause_ids), Alert.cleared_at.is_(None))
-    ).all()
+    has_cause = match_any(Alert.cause_id, cleared_at_by_cause_id)
+    alerts = db.session.scalars(sa.select(Alert).where(has_cause, Alert.cleared_at.is_(None))).all()
     for alert in alerts:
         assert alert.cause_id is not None
         alert.cleared_at = max(cleared_at_by_cause_id[alert.cause_id], alert.created_at)

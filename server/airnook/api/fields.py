@@ -8,7 +8,7 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
-from airnook.api.schemas import omit_default
+from airnook.api.schemas import Schema, omit_default
 
 
 def create_field_error(message: str) -> PydanticCustomError:
@@ -49,6 +49,12 @@ def normalize_email(text: str) -> str:
 def declare_patch_field() -> Any:
     """Declare a PATCH field that may be absent; `model_fields_set` tells whether it was sent."""
     return Field(default=None, json_schema_extra=omit_default)
+
+
+def apply_patch(row: object, patch: Schema) -> None:
+    """Copy the fields that the request sent onto the attributes of the same name."""
+    for name in patch.model_fields_set:
+        setattr(row, name, getattr(patch, name))
 
 
 Name = Annotated[str, AfterValidator(create_name_validator(30))]

@@ -8,7 +8,7 @@ from flask_limiter import Limiter
 from airnook.accounts.authentication import get_current_user
 from airnook.settings import Settings
 
-PASSWORD_ATTEMPT_LIMIT = "10/minute;100/hour"
+PASSWORD_ATTEMPT_LIMIT = "15/minute;150/hour"
 SIGNUP_LIMIT = "20/hour"
 CODE_REQUEST_LIMIT = "10/hour"
 CODE_ATTEMPT_LIMIT = "20/hour"

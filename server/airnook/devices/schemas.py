@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, RootModel
 
 from airnook.api.fields import (
     Name,
@@ -89,6 +89,10 @@ class DeviceOut(DeviceStatusOut):
     consumables: list[ConsumableOut]
     enabled_alarm_count: int
     member_count: int
+
+
+class DeviceListOut(RootModel[list[DeviceOut]]):
+    pass
 
 
 class DeviceRemovedOut(Schema):

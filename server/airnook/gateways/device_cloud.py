@@ -67,6 +67,8 @@ class DeviceReport(Struct, gc=False):
     command_id: UUID | None = None
     # For protocols without command ids: `state` confirms every pending command that it satisfies.
     confirms_by_state: bool = False
+    # The source repeats cached values, so an unchanged value is a reading at most once a minute.
+    repeats_cached_values: bool = False
 
 
 DeviceMessage = DeviceDescription | DeviceReport
@@ -77,6 +79,8 @@ class DeviceCommand(Struct, frozen=True):
     command: CommandName
     value: str
     expires_at: datetime
+    # For devices whose manual mode can only be selected by setting a speed.
+    current_fan_speed: int | None = None
 
 
 class MessageBatch(Struct):

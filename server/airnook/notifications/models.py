@@ -12,6 +12,7 @@ class Notification(Base):
     """A notification for one phone, kept until that phone acknowledges it."""
 
     __tablename__ = "notifications"
+    __table_args__ = (sa.Index(None, "created_at", postgresql_where=sa.text("sent_at IS NULL")),)
 
     id: Mapped[UuidPrimaryKey]
     auth_session_id: Mapped[UUID] = mapped_column(

@@ -14,6 +14,7 @@ import sqlalchemy as sa
 
 from airnook.accounts.models import AuthSession
 from airnook.api.schemas import Schema
+from airnook.bulk import match_any
 from airnook.database import db, run_after_commit
 from airnook.devices.access import DEVICE_ACCESS
 from airnook.realtime.server import socket_server
@@ -51,7 +52,7 @@ def group_socket_ids(statement: sa.Select[UUID, str | None]) -> dict[UUID, list[
 def get_user_socket_ids(user_ids: Collection[UUID]) -> dict[UUID, list[str]]:
     return group_socket_ids(
         sa.select(AuthSession.user_id, AuthSession.socket_id).where(
-            AuthSession.user_id == sa.any_(sa.literal(list(user_ids), sa.ARRAY(sa.Uuid)))
+            match_any(AuthSession.user_id, user_ids)
         )
     )
 
@@ -61,9 +62,7 @@ def get_device_socket_ids(device_ids: Collection[UUID]) -> dict[UUID, list[str]]
     return group_socket_ids(
         sa.select(DEVICE_ACCESS.c.device_id, AuthSession.socket_id)
         .join(AuthSession, AuthSession.user_id == DEVICE_ACCESS.c.user_id)
-        .where(
-            DEVICE_ACCESS.c.device_id == sa.any_(sa.literal(list(device_ids), sa.ARRAY(sa.Uuid)))
-        )
+        .where(match_any(DEVICE_ACCESS.c.device_id, device_ids))
     )
 
 

@@ -20,3 +20,8 @@ def init_socket_server(app: Flask, settings: Settings) -> None:
         # Clients authenticate with a token, never a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
     )
+
+
+def disconnect_socket(socket_id: str) -> None:
+    """Close a socket, whichever web process holds it."""
+    socket_server.server.disconnect(socket_id, namespace="/")  # type: ignore[attr-defined]

@@ -20,6 +20,7 @@ class StepStatus(StrEnum):
     DONE = "done"
     OFFLINE = "offline"
     FAILED = "failed"
+    UNSUPPORTED = "unsupported"
 
 
 class RunStep(Base):

@@ -41,6 +41,57 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "hourly_rollups",
+        sa.Column("series_id", sa.Integer(), nullable=False),
+        sa.Column("metric", sa.Text(), nullable=False),
+        sa.Column("hour", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reading_count", sa.Double(), nullable=False),
+        sa.Column("first_time", sa.Double(), nullable=False),
+        sa.Column("first_value", sa.Double(), nullable=False),
+        sa.Column("min_time", sa.Double(), nullable=False),
+        sa.Column("min_value", sa.Double(), nullable=False),
+        sa.Column("max_time", sa.Double(), nullable=False),
+        sa.Column("max_value", sa.Double(), nullable=False),
+        sa.Column("last_time", sa.Double(), nullable=False),
+        sa.Column("last_value", sa.Double(), nullable=False),
+        sa.Column("weighted_sum", sa.Double(), nullable=False),
+        sa.Column("covered_seconds", sa.Double(), nullable=False),
+        sa.Column("good_seconds", sa.Double(), nullable=False),
+        sa.Column("acceptable_seconds", sa.Double(), nullable=False),
+        sa.Column("sensitive_good_seconds", sa.Double(), nullable=False),
+        sa.Column("sensitive_acceptable_seconds", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "metric", "hour", name=op.f("pk_hourly_rollups")),
+    )
+    op.create_table(
+        "ingest_heartbeats",
+        sa.Column("partition_index", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("partition_count", sa.Integer(), nullable=False),
+        sa.Column("caught_up_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resumed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("partition_index", name=op.f("pk_ingest_heartbeats")),
+    )
+    op.create_table(
+        "readings",
+        sa.Column("series_id", sa.Integer(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pm25", sa.Double(), nullable=True),
+        sa.Column("co2", sa.Double(), nullable=True),
+        sa.Column("tvoc", sa.Double(), nullable=True),
+        sa.Column("voc_index", sa.Double(), nullable=True),
+        sa.Column("temp", sa.Double(), nullable=True),
+        sa.Column("humidity", sa.Double(), nullable=True),
+        sa.Column("battery", sa.Double(), nullable=True),
+        sa.PrimaryKeyConstraint("series_id", "at", name=op.f("pk_readings")),
+        postgresql_partition_by="RANGE (at)",
+    )
+    op.create_table(
+        "stale_hours",
+        sa.Column("series_id", sa.Integer(), nullable=False),
+        sa.Column("hour", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "hour", name=op.f("pk_stale_hours")),
+    )
+    op.create_index(op.f("ix_stale_hours_hour"), "stale_hours", ["hour"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -75,6 +126,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("socket_id", name=op.f("uq_auth_sessions_socket_id")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "forecasts",
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_fetch_failed", sa.Boolean(), nullable=False),
+        sa.Column("next_fetch_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["requester_id"],
+            ["users.id"],
+            name=op.f("fk_forecasts_requester_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("lat", "lon", name=op.f("pk_forecasts")),
+    )
+    op.create_index(op.f("ix_forecasts_requester_id"), "forecasts", ["requester_id"], unique=False)
     op.create_table(
         "homes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -121,6 +190,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
     )
     op.create_index(op.f("ix_groups_home_id"), "groups", ["home_id"], unique=False)
+    op.create_table(
+        "outdoor_warnings",
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["homes.id"], name=op.f("fk_outdoor_warnings_home_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("home_id", name=op.f("pk_outdoor_warnings")),
+    )
     op.create_table(
         "scenarios",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -287,6 +366,7 @@ def upgrade() -> None:
         sa.Column("consecutive_count", sa.SmallInteger(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("last_fired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("peak_value", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(
             ["device_id"], ["devices.id"], name=op.f("fk_alarm_rules_device_id"), ondelete="CASCADE"
         ),
@@ -357,6 +437,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_commands_sender_id"), "commands", ["sender_id"], unique=False)
     op.create_table(
+        "consumables",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("life_hours", sa.Integer(), nullable=False),
+        sa.Column("used_hours", sa.Double(), nullable=False),
+        sa.Column("installed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("default_buy_url", sa.Text(), nullable=True),
+        sa.Column("custom_buy_url", sa.Text(), nullable=True),
+        sa.Column("counter_hours", sa.Double(), nullable=True),
+        sa.Column("counted_running_hours", sa.Double(), nullable=False),
+        sa.Column("total_hours", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("warned_percent", sa.SmallInteger(), nullable=True),
+        sa.CheckConstraint("life_hours > 0", name=op.f("ck_consumables_life_hours")),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_consumables_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_consumables")),
+        sa.UniqueConstraint("device_id", "type", name=op.f("uq_consumables_device_id_type")),
+    )
+    op.create_table(
         "device_states",
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
@@ -371,8 +473,10 @@ def upgrade() -> None:
         sa.Column("fan_speed", sa.SmallInteger(), nullable=True),
         sa.Column("wearing", sa.Boolean(), nullable=True),
         sa.Column("running_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("running_hours", sa.Double(), nullable=False),
         sa.Column("latest_readings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("offline_alerted", sa.Boolean(), nullable=False),
+        sa.Column("partition_index", sa.SmallInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["device_id"],
             ["devices.id"],
@@ -380,6 +484,7 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_device_states")),
+        postgresql_with={"fillfactor": 50},
     )
     op.create_table(
         "scenario_actions",
@@ -599,7 +704,15 @@ def upgrade() -> None:
         sa.Column("command_id", sa.Uuid(), nullable=True),
         sa.Column(
             "status",
-            sa.Enum("done", "offline", "failed", name="stepstatus", native_enum=False, length=20),
+            sa.Enum(
+                "done",
+                "offline",
+                "failed",
+                "unsupported",
+                name="stepstatus",
+                native_enum=False,
+                length=20,
+            ),
             nullable=True,
         ),
         sa.ForeignKeyConstraint(
@@ -618,6 +731,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_run_steps_command_id"), "run_steps", ["command_id"], unique=False)
     op.create_index(op.f("ix_run_steps_device_id"), "run_steps", ["device_id"], unique=False)
+    op.create_table(
+        "usage_samples",
+        sa.Column("consumable_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("total_hours", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["consumable_id"],
+            ["consumables.id"],
+            name=op.f("fk_usage_samples_consumable_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("consumable_id", "at", name=op.f("pk_usage_samples")),
+    )
+    op.create_index(op.f("ix_usage_samples_at"), "usage_samples", ["at"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -641,12 +768,26 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_notifications_auth_session_id"), "notifications", ["auth_session_id"], unique=False
     )
+    op.create_index(
+        op.f("ix_notifications_created_at"),
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_notifications_created_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
     op.drop_index(op.f("ix_notifications_auth_session_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_alert_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_usage_samples_at"), table_name="usage_samples")
+    op.drop_table("usage_samples")
     op.drop_index(op.f("ix_run_steps_device_id"), table_name="run_steps")
     op.drop_index(op.f("ix_run_steps_command_id"), table_name="run_steps")
     op.drop_table("run_steps")
@@ -691,6 +832,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_scenario_actions_device_id"), table_name="scenario_actions")
     op.drop_table("scenario_actions")
     op.drop_table("device_states")
+    op.drop_table("consumables")
     op.drop_index(op.f("ix_commands_sender_id"), table_name="commands")
     op.drop_index(
         "ix_commands_pending", table_name="commands", postgresql_where=sa.text("status = 'pending'")
@@ -717,14 +859,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_scenarios_next_run_at"), table_name="scenarios")
     op.drop_index(op.f("ix_scenarios_home_id"), table_name="scenarios")
     op.drop_table("scenarios")
+    op.drop_table("outdoor_warnings")
     op.drop_index(op.f("ix_groups_home_id"), table_name="groups")
     op.drop_table("groups")
     op.drop_index(op.f("ix_password_reset_codes_user_id"), table_name="password_reset_codes")
     op.drop_table("password_reset_codes")
     op.drop_index(op.f("ix_homes_owner_id"), table_name="homes")
     op.drop_table("homes")
+    op.drop_index(op.f("ix_forecasts_requester_id"), table_name="forecasts")
+    op.drop_table("forecasts")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_index(op.f("ix_stale_hours_hour"), table_name="stale_hours")
+    op.drop_table("stale_hours")
+    op.drop_table("readings")
+    op.drop_table("ingest_heartbeats")
+    op.drop_table("hourly_rollups")
     op.drop_index(op.f("ix_device_registrations_updated_at"), table_name="device_registrations")
     op.drop_table("device_registrations")
