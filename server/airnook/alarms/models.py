@@ -36,3 +36,4 @@ class AlarmRule(Base):
     consecutive_count: Mapped[int] = mapped_column(sa.SmallInteger, default=0)
     active: Mapped[bool] = mapped_column(default=False)
     last_fired_at: Mapped[datetime | None]
+    peak_value: Mapped[float | None]

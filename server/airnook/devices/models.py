@@ -30,6 +30,8 @@ class DeviceState(Base):
     """The part of a device that changes with every report. Only ingest writes it."""
 
     __tablename__ = "device_states"
+    # Free space in each page lets the constant updates stay heap-only.
+    __table_args__ = ({"postgresql_with": {"fillfactor": 50}},)
 
     device_id: Mapped[UUID] = mapped_column(
         sa.ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True
@@ -43,9 +45,13 @@ class DeviceState(Base):
     fan_speed: Mapped[int | None] = mapped_column(sa.SmallInteger)
     wearing: Mapped[bool | None]
     running_since: Mapped[datetime | None]
+    # Time online with the power on, since the claim.
+    running_hours: Mapped[float] = mapped_column(default=0)
     # Metric name to [value, Unix time in seconds].
     latest_readings: Mapped[dict[str, list[float]]] = mapped_column(JSONB, default=dict)
     offline_alerted: Mapped[bool] = mapped_column(default=False)
+    # The ingest partition that stored the last report.
+    partition_index: Mapped[int] = mapped_column(sa.SmallInteger, default=0)
 
 
 class Device(Base):

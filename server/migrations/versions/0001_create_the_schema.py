@@ -447,6 +447,7 @@ def upgrade() -> None:
         sa.Column("default_buy_url", sa.Text(), nullable=True),
         sa.Column("custom_buy_url", sa.Text(), nullable=True),
         sa.Column("counter_hours", sa.Double(), nullable=True),
+        sa.Column("counter_reported_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("counted_running_hours", sa.Double(), nullable=False),
         sa.Column("total_hours", sa.Double(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
