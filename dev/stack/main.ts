@@ -12,7 +12,6 @@ import { getLocalUrl, readStackSettings, toEnvironment } from './settings';
 const SERVER_PROCESSES = ['web', 'ingest', 'worker', 'simulator'];
 const PREPARE_FLAGS = ['reset', 'no-demo'] as const;
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel warn';
-const KILL_TIMEOUT_MS = 10_000;
 
 const { values: flags } = parseArgs({
   options: {
@@ -59,6 +58,21 @@ function listCommands(): ConcurrentlyCommandInput[] {
   ];
 }
 
+async function printAddressesWhenReady(): Promise<void> {
+  const serverUrl = getLocalUrl(settings.serverPort);
+  const previewUrl = getLocalUrl(settings.previewPort);
+  await waitUntilHealthy(`${serverUrl}/health`);
+  await waitUntilHealthy(previewUrl);
+
+  const lines = [`Preview:    ${previewUrl}`, `API:        ${serverUrl}`];
+  if (!flags['no-demo']) {
+    const response = await fetch(`${serverUrl}/dev/demo-login`);
+    const { email, password } = await response.json();
+    lines.push(`Demo login: ${email} / ${password}`);
+  }
+  console.log(`\nAirnook is ready. Ctrl-C stops it.\n${lines.join('\n')}\n`);
+}
+
 async function runStack(): Promise<void> {
   await exitIfPortInUse(settings.serverPort, 'PORT');
   await exitIfPortInUse(settings.previewPort, 'PREVIEW_PORT');
@@ -75,7 +89,6 @@ async function runStack(): Promise<void> {
   const { result } = concurrently(listCommands(), {
     cwd: PROJECT_DIRECTORY,
     killOthersOn: ['failure', 'success'],
-    killTimeout: KILL_TIMEOUT_MS,
     padPrefix: true,
     prefixColors: ['auto'],
   });
@@ -83,13 +96,7 @@ async function runStack(): Promise<void> {
     process.exitCode = 1;
   });
 
-  const serverUrl = getLocalUrl(settings.serverPort);
-  const previewUrl = getLocalUrl(settings.previewPort);
-  await waitUntilHealthy(`${serverUrl}/health`);
-  await waitUntilHealthy(previewUrl);
-  console.log(
-    `\nAirnook is ready. Ctrl-C stops it.\n  Preview: ${previewUrl}\n  API:     ${serverUrl}\n`,
-  );
+  await printAddressesWhenReady();
 }
 
 runStack();
