@@ -1,0 +1,30 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useLayoutEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashBoundary, ToastHost } from './src/components/common';
+import { Routes } from './src/routes';
+import { ServicesProvider, type Services } from './src/services';
+import { queryClient } from './src/store/queryClient';
+import { startRuntime } from './src/store/startRuntime';
+
+export default function App({ services }: { services: Services }) {
+  // A layout effect applies the saved appearance before the first frame.
+  useLayoutEffect(() => startRuntime(services), [services]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesProvider services={services}>
+          <QueryClientProvider client={queryClient}>
+            <CrashBoundary>
+              <Routes />
+            </CrashBoundary>
+            <ToastHost />
+          </QueryClientProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,35 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { fetchOverview } from '../networking/homes';
+import { OVERVIEW_KEY } from '../store/deviceCache';
+import type { Overview } from '../types/api';
+
+function createOverviewQuery(homeId: string) {
+  return queryOptions({
+    queryKey: [...OVERVIEW_KEY, homeId],
+    queryFn: () => fetchOverview(homeId),
+  });
+}
+
+/** The caller re-renders only when the result of `select` changes. */
+export function useOverview<Selection>(
+  homeId: string,
+  select: (overview: Overview) => Selection,
+) {
+  return useQuery({ ...createOverviewQuery(homeId), select });
+}
+
+/** Reads a part of an overview that an ancestor fetches with `useOverview`. */
+export function useOverviewPart<Selection>(
+  homeId: string,
+  select: (overview: Overview) => Selection,
+): Selection | undefined {
+  return useQuery({ ...createOverviewQuery(homeId), select, enabled: false })
+    .data;
+}
+
+/** When the overview last changed, in epoch milliseconds. */
+export function useOverviewUpdateTime(homeId: string): number {
+  return useQuery({ ...createOverviewQuery(homeId), enabled: false })
+    .dataUpdatedAt;
+}

@@ -1,0 +1,26 @@
+import type { Schemas } from '../types/api';
+import { callApi, type RequestTarget } from './client';
+
+export function logIn(body: Schemas['LoginIn']) {
+  return callApi(api => api.POST('/auth/login', { body }));
+}
+
+export function signUp(body: Schemas['SignupIn']) {
+  return callApi(api => api.POST('/auth/signup', { body }));
+}
+
+export function logOut(target: RequestTarget) {
+  return callApi(api => api.POST('/auth/logout'), { target });
+}
+
+export function renewToken() {
+  return callApi(api => api.POST('/auth/refresh'));
+}
+
+export function requestPasswordReset(email: string) {
+  return callApi(api => api.POST('/auth/reset-codes', { body: { email } }));
+}
+
+export function resetPassword(body: Schemas['PasswordResetIn']) {
+  return callApi(api => api.POST('/auth/password-reset', { body }));
+}

@@ -1,0 +1,29 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { usePushNotifications } from '../hooks/usePushNotifications';
+import { useServerConnection } from '../hooks/useServerConnection';
+import { ActivityScreen } from '../screens/main/Activity';
+import { AddDeviceScreen } from '../screens/main/AddDevice';
+import { AlarmLimitsScreen } from '../screens/main/AlarmLimits';
+import { DeviceDetailScreen } from '../screens/main/DeviceDetail';
+import { EditDeviceScreen } from '../screens/main/EditDevice';
+import { TabNavigator } from './TabNavigator';
+import type { MainStackParams } from './types';
+
+const Stack = createNativeStackNavigator<MainStackParams>();
+
+export function MainNavigator() {
+  usePushNotifications();
+  useServerConnection();
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
+      <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+      <Stack.Screen name="EditDevice" component={EditDeviceScreen} />
+      <Stack.Screen name="Activity" component={ActivityScreen} />
+      <Stack.Screen name="AlarmLimits" component={AlarmLimitsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+
+import { AlertsScreen } from '../screens/main/Alerts';
+import { HomeScreen } from '../screens/main/Home';
+import { TabBar } from './TabBar';
+import type { MainStackProps, TabParams } from './types';
+import { useDeviceRemovalNavigation } from './useDeviceRemovalNavigation';
+import { useNotificationNavigation } from './useNotificationNavigation';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function TabNavigator({ navigation }: MainStackProps<'Tabs'>) {
+  useNotificationNavigation(navigation);
+  useDeviceRemovalNavigation(navigation);
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
+    </Tab.Navigator>
+  );
+}

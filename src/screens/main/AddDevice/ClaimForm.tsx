@@ -1,0 +1,108 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import {
+  Button,
+  FormTextField,
+  ListRow,
+  Notice,
+  RowGroup,
+  Screen,
+  showToast,
+} from '../../../components/common';
+import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
+import { useClaimDevice } from '../../../hooks/useDevices';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { selectHome } from '../../../hooks/useHomes';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { Device, Home } from '../../../types/api';
+import { DeviceFields } from './DeviceFields';
+import { claimSchema } from './deviceForm';
+import { SerialHelpSheet } from './SerialHelpSheet';
+
+function announceClaim({ name, online }: Device): void {
+  showToast(
+    online
+      ? { title: `${name} added` }
+      : {
+          tone: 'moderate',
+          title: `${name} added, but it’s offline`,
+          message: 'Its readings will appear as soon as it connects.',
+        },
+  );
+}
+
+export function ClaimForm({ home }: { home: Home }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const claimDevice = useClaimDevice();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const form = useForm({
+    resolver: yupResolver(claimSchema),
+    defaultValues: {
+      serial: '',
+      name: '',
+      room: '',
+      homeId: home.id,
+      groupId: null,
+    },
+  });
+  const { errors, isSubmitting } = form.formState;
+  const submit = useFormSubmit(form, async values => {
+    const device = await claimDevice.mutateAsync(values);
+    selectHome(device.homeId);
+    announceClaim(device);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <Screen
+      testID="add-device-screen"
+      title="Add device"
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Notice message={errors.root?.message} />
+          <Button
+            label="Add device"
+            loading={isSubmitting}
+            disabled={!isOnline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="serial"
+        label="Serial number"
+        icon="barcode"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('name')}
+      />
+      <RowGroup>
+        <ListRow
+          icon="help-circle-outline"
+          title="Where is the serial number?"
+          onPress={() => setIsHelpOpen(true)}
+        />
+      </RowGroup>
+      <FormProvider {...form}>
+        <DeviceFields />
+      </FormProvider>
+      <SerialHelpSheet
+        visible={isHelpOpen}
+        onClose={() => setIsHelpOpen(false)}
+      />
+      <UnsavedChangesGuard control={form.control} />
+    </Screen>
+  );
+}

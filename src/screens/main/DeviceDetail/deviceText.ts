@@ -1,0 +1,46 @@
+import type { Device, MetricDefinition } from '../../../types/api';
+import { formatAge, formatDuration } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/formatText';
+
+// The Moderate limit of a pollutant is at this share of the gauge.
+const MODERATE_LIMIT_FRACTION = 0.75;
+
+/** "Online · last seen just now". */
+export function describeConnection(device: Device, now: number): string {
+  return joinDetails(
+    device.online ? 'Online' : 'Offline',
+    device.lastSeenAt
+      ? `last seen ${formatAge(device.lastSeenAt, now)}`
+      : 'not seen yet',
+  );
+}
+
+export function describePower(device: Device, now: number): string {
+  const { online, power, runningSince } = device;
+  if (power === null) {
+    return 'Not reported yet';
+  }
+  if (!online) {
+    return power ? 'On when last seen' : 'Off when last seen';
+  }
+  if (!power) {
+    return 'Off';
+  }
+  return runningSince
+    ? `Running for ${formatDuration(now - Date.parse(runningSince))}`
+    : 'Running';
+}
+
+/** Scales a pollutant by its bands, and any other metric by its whole range. */
+export function calculateGaugeFraction(
+  value: number,
+  definition: MetricDefinition,
+  isSensitive: boolean,
+): number {
+  const bands = (isSensitive && definition.sensitiveBands) || definition.bands;
+  if (bands?.good.minimum === 0) {
+    return (value / bands.moderate.maximum) * MODERATE_LIMIT_FRACTION;
+  }
+  const { minimum, maximum } = definition.thresholdRange;
+  return (value - minimum) / (maximum - minimum);
+}
