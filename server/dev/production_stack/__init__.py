@@ -1,0 +1,1 @@
+"""Runs the production processes and a private broker on loopback, for tests and benchmarks."""
