@@ -90,7 +90,7 @@ def calculate_level_percents(summaries: Sequence[Summary], sensitive: bool) -> d
         Level.POOR: covered_seconds - acceptable_seconds,
     }
     return {
-        level: round(100 * seconds / covered_seconds, 2)
+        level: round(100 * max(0, seconds) / covered_seconds, 2)
         for level, seconds in seconds_by_level.items()
     }
 
