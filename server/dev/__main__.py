@@ -42,16 +42,7 @@ def prepare_stack(reset: bool, demo: bool) -> None:
 @dev_commands.command(name="web")
 def run_web() -> None:
     """Serve the API and the sockets on $HOST:$PORT."""
-    address = f"{os.environ.get('HOST', '127.0.0.1')}:{os.environ.get('PORT', '8000')}"
-    options = ["--worker-class=gevent", "--graceful-timeout=1", "--log-level=warning"]
-    arguments = [
-        "-m",
-        "gunicorn",
-        f"--bind={address}",
-        *options,
-        "dev.application:create_dev_app()",
-    ]
-    os.execv(sys.executable, [sys.executable, *arguments])
+    os.execv(sys.executable, [sys.executable, "-m", "gunicorn", "--config=dev/gunicorn_config.py"])
 
 
 @dev_commands.command(name="ingest")
