@@ -1,4 +1,4 @@
-import type { Home, Overview } from '../types/api';
+import type { Home, Overview, Schemas } from '../types/api';
 import { callApi } from './client';
 
 export function fetchHomes(): Promise<Home[]> {
@@ -9,6 +9,18 @@ export function fetchOverview(homeId: string): Promise<Overview> {
   return callApi(api =>
     api.GET('/homes/{home_id}/overview', {
       params: { path: { home_id: homeId } },
+    }),
+  );
+}
+
+export function updateHome(
+  homeId: string,
+  changes: Schemas['HomePatch'],
+): Promise<Home> {
+  return callApi(api =>
+    api.PATCH('/homes/{home_id}', {
+      params: { path: { home_id: homeId } },
+      body: changes,
     }),
   );
 }

@@ -5,8 +5,12 @@ import { useServerConnection } from '../hooks/useServerConnection';
 import { ActivityScreen } from '../screens/main/Activity';
 import { AddDeviceScreen } from '../screens/main/AddDevice';
 import { AlarmLimitsScreen } from '../screens/main/AlarmLimits';
+import { ConsumablesScreen } from '../screens/main/Consumables';
 import { DeviceDetailScreen } from '../screens/main/DeviceDetail';
 import { EditDeviceScreen } from '../screens/main/EditDevice';
+import { HomeLocationScreen } from '../screens/main/HomeLocation';
+import { ShopScreen } from '../screens/main/Shop';
+import { WeatherScreen } from '../screens/main/Weather';
 import { TabNavigator } from './TabNavigator';
 import type { MainStackParams } from './types';
 
@@ -24,6 +28,10 @@ export function MainNavigator() {
       <Stack.Screen name="EditDevice" component={EditDeviceScreen} />
       <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="AlarmLimits" component={AlarmLimitsScreen} />
+      <Stack.Screen name="Consumables" component={ConsumablesScreen} />
+      <Stack.Screen name="Shop" component={ShopScreen} />
+      <Stack.Screen name="Weather" component={WeatherScreen} />
+      <Stack.Screen name="HomeLocation" component={HomeLocationScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,8 @@ import {
 
 import { AlertsScreen } from '../screens/main/Alerts';
 import { HomeScreen } from '../screens/main/Home';
+import { ProtectionScreen } from '../screens/main/Protection';
+import { StatisticsScreen } from '../screens/main/Statistics';
 import { TabBar } from './TabBar';
 import type { MainStackProps, TabParams } from './types';
 import { useDeviceRemovalNavigation } from './useDeviceRemovalNavigation';
@@ -21,6 +23,8 @@ export function TabNavigator({ navigation }: MainStackProps<'Tabs'>) {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Statistics" component={StatisticsScreen} />
+      <Tab.Screen name="Protection" component={ProtectionScreen} />
       <Tab.Screen name="Alerts" component={AlertsScreen} />
     </Tab.Navigator>
   );

@@ -41,6 +41,7 @@ export const textStyles = {
   strong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 21 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 18 },
+  axis: { fontFamily: fonts.regular, fontSize: 11, lineHeight: 16 },
   overline: {
     fontFamily: fonts.semiBold,
     fontSize: 11,

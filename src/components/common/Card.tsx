@@ -8,14 +8,27 @@ interface CardProps {
   /** Spoken text. With it, screen readers treat the card as one element. */
   label?: string;
   onPress?: () => unknown;
+  /** Less vertical padding, for a card of one row. */
+  dense?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;
 }
 
-export function Card({ label, onPress, style, testID, children }: CardProps) {
+export function Card({
+  label,
+  onPress,
+  dense = false,
+  style,
+  testID,
+  children,
+}: CardProps) {
   const styles = useStyles();
-  const props = { 'aria-label': label, style: [styles.card, style], testID };
+  const props = {
+    'aria-label': label,
+    style: [styles.card, dense && styles.dense, style],
+    testID,
+  };
 
   if (onPress) {
     return (
@@ -41,4 +54,5 @@ const useStyles = createStyleHook(({ colors, cardShadow, isDark }) => ({
     backgroundColor: colors.card,
     boxShadow: cardShadow,
   },
+  dense: { paddingVertical: spacing.md },
 }));

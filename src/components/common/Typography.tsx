@@ -14,11 +14,12 @@ export interface TypographyProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-// Display sizes are legible already, and sit in rings of a fixed diameter.
+// These variants sit in rings and charts of a fixed size, or are large already.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   gauge: 1.1,
   hero: 1.2,
   title: 1.3,
+  axis: 1.15,
 };
 
 export function Typography({

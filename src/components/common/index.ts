@@ -16,6 +16,7 @@ export * from './HeroCard';
 export * from './HeroTile';
 export * from './Icon';
 export * from './IconTile';
+export * from './LinkCard';
 export * from './ListRow';
 export * from './Logo';
 export * from './Measurement';
