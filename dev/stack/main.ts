@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import { parseArgs } from 'node:util';
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
@@ -58,6 +59,14 @@ function listCommands(): ConcurrentlyCommandInput[] {
   ];
 }
 
+/** Forwards the processes' output until Ctrl-C, and drops their shutdown logs. */
+function createOutputStream(): PassThrough {
+  const stream = new PassThrough();
+  stream.pipe(process.stdout);
+  process.once('SIGINT', () => stream.unpipe().resume());
+  return stream;
+}
+
 async function printAddressesWhenReady(): Promise<void> {
   const serverUrl = getLocalUrl(settings.serverPort);
   const previewUrl = getLocalUrl(settings.previewPort);
@@ -89,6 +98,7 @@ async function runStack(): Promise<void> {
   const { result } = concurrently(listCommands(), {
     cwd: PROJECT_DIRECTORY,
     killOthersOn: ['failure', 'success'],
+    outputStream: createOutputStream(),
     padPrefix: true,
     prefixColors: ['auto'],
   });
