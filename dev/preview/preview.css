@@ -69,13 +69,23 @@ textarea:focus {
   padding: 24px 0;
 }
 
+/* After a few seconds the banner shrinks to a pressable chip at the top edge. */
+@keyframes collapse {
+  to {
+    top: 0;
+    transform: scale(0.14);
+  }
+}
+
 .notification {
+  animation: collapse 0.2s 6s forwards;
   background: #2b303b;
   border-radius: 22px;
   box-shadow: 0 8px 24px #0006;
   display: flex;
   inset: calc(env(safe-area-inset-top) + 8px) 8px auto;
   position: fixed;
+  transform-origin: top;
   z-index: 10000;
 }
 
@@ -90,7 +100,7 @@ textarea:focus {
   align-items: center;
   display: flex;
   flex: 1;
-  font: 14px/1.35 system-ui;
+  font: 13px/1.4 Poppins-Regular;
   gap: 12px;
   padding: 12px 0 12px 12px;
   text-align: left;
@@ -103,6 +113,7 @@ textarea:focus {
 
 .notification-content strong {
   display: block;
+  font: 13px/1.4 Poppins-SemiBold;
 }
 
 .notification-dismiss {
