@@ -11,7 +11,9 @@ from sqlalchemy.orm import InstrumentedAttribute
 from airnook.database import Base, db
 
 
-def match_any(column: InstrumentedAttribute[Any], values: Iterable[Any]) -> sa.ColumnElement[bool]:
+def match_any(
+    column: InstrumentedAttribute[Any] | sa.ColumnElement[Any], values: Iterable[Any]
+) -> sa.ColumnElement[bool]:
     """Return `column IN values` with one array parameter instead of one parameter per value."""
     return column == sa.any_(sa.literal(list(values), sa.ARRAY(column.type)))
 

@@ -54,6 +54,7 @@ def rewrite_as_cleared(alert: Alert, peak_value: float | None) -> None:
     if peak_value is not None:
         subject_name = get_subject_name(alert.device, alert.metric)
         peak = format_measurement(alert.metric, peak_value, alert.user.temperature_unit)
+        alert.value = peak_value
         alert.message = f"{subject_name} {PEAK_PHRASES[alert.direction]} {peak}"
 
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
 import sqlalchemy as sa
 
@@ -28,6 +29,17 @@ DEFAULT_LIMITS = {
 STATE_ATTRIBUTES = ["consecutive_count", "active", "last_fired_at", "peak_value"]
 
 
+def build_default_rule_fields(device_id: UUID, metric: Metric) -> dict[str, object]:
+    direction, threshold = DEFAULT_LIMITS[metric]
+    return {
+        "device_id": device_id,
+        "metric": metric,
+        "threshold": threshold,
+        "direction": direction,
+        "enabled": metric in ENABLED_BY_DEFAULT,
+    }
+
+
 def get_rules_by_metric(device: Device) -> dict[Metric, AlarmRule]:
     statement = sa.select(AlarmRule).where(
         AlarmRule.device_id == device.id, AlarmRule.scenario_id.is_(None)
@@ -51,15 +63,7 @@ def synchronize_rules(device: Device, now: datetime) -> None:
     rules = get_rules_by_metric(device)
     for metric in Metric:
         if metric in device.metrics and metric not in rules:
-            direction, threshold = DEFAULT_LIMITS[metric]
-            rule = AlarmRule(
-                device_id=device.id,
-                metric=metric,
-                threshold=threshold,
-                direction=direction,
-                enabled=metric in ENABLED_BY_DEFAULT,
-            )
-            db.session.add(rule)
+            db.session.add(AlarmRule(**build_default_rule_fields(device.id, metric)))
         elif metric in rules and metric not in device.metrics:
             reset_rule_state(rules[metric], now)
 

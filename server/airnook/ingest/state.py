@@ -11,6 +11,7 @@ from airnook.gateways.device_cloud import DeviceReport, ReportedState
 from airnook.metrics.definitions import Metric
 
 HOUR = timedelta(hours=1)
+CACHED_VALUE_INTERVAL_SECONDS = 60
 
 
 class StateRecord(Struct, gc=False):
@@ -43,7 +44,6 @@ def record_activity(state: StateRecord, received_at: datetime, at: datetime) -> 
     else:
         state.running_since = None
     state.last_seen_at, state.last_report_at = received_at, at
-    state.offline_alerted = False
 
 
 def apply_reported_state(state: StateRecord, reported: ReportedState, kind: DeviceKind) -> None:
@@ -68,6 +68,21 @@ def apply_report(state: StateRecord, report: DeviceReport, at: datetime, kind: D
     state.running_since = (
         (state.running_since or state.last_report_at) if is_running(state) else None
     )
+
+
+def drop_cached_readings(
+    state: StateRecord, readings: dict[Metric, float], at: datetime
+) -> dict[Metric, float]:
+    """Return the newer readings whose value has changed, or has not been stored for a minute."""
+
+    def is_new_reading(metric: Metric, value: float) -> bool:
+        if metric not in state.latest_readings:
+            return True
+        latest_value, latest_unix_time = state.latest_readings[metric]
+        seconds = at.timestamp() - latest_unix_time
+        return seconds >= CACHED_VALUE_INTERVAL_SECONDS or (seconds > 0 and value != latest_value)
+
+    return {metric: value for metric, value in readings.items() if is_new_reading(metric, value)}
 
 
 def apply_readings(

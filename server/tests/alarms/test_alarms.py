@@ -79,6 +79,7 @@ def test_cleared_alarm_tells_its_peak(owner, device, clock):
 
     [alert] = owner.get_alerts()
     assert (alert["title"], alert["message"]) == ("PM2.5 was high", "Bedroom peaked at 84 µg/m³")
+    assert alert["value"] == 84
 
 
 def test_invalid_reading_leaves_the_alarm_active(owner, device, clock):
