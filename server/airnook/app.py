@@ -33,7 +33,7 @@ def register_features(app: APIFlask) -> None:
 
 
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
-    app = APIFlask("airnook", title="Airnook", version="1.0.0", spec_path=None, docs_path=None)
+    app = APIFlask("airnook", enable_openapi=False, static_folder=None)
     app.json = StrictJsonProvider(app)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),

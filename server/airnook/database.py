@@ -47,6 +47,11 @@ def build_engine_url(database_url: str) -> sa.URL:
     return sa.make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def is_migrated_name(name: str | None, type_: str, parent_names: object) -> bool:
+    """Hide the partitions of `readings` from autogenerate: the server creates and drops them."""
+    return not (type_ == "table" and str(name).startswith("readings_"))
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Defer `callback` until `commit_transaction` succeeds; a rollback discards it."""
     db.session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)

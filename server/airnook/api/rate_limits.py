@@ -18,7 +18,10 @@ FAILED_CLAIM_LIMIT = "20/hour"
 
 def get_client_key() -> str:
     """Return the client's address; for IPv6 its /64 network, which one subscriber controls."""
-    address = ip_address(request.remote_addr or "127.0.0.1")
+    try:
+        address = ip_address(request.remote_addr or "")
+    except ValueError:
+        return "unknown"
     if isinstance(address, IPv6Address):
         return str(address.ipv4_mapped or ip_network((address, 64), strict=False))
     return str(address)

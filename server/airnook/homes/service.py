@@ -106,7 +106,7 @@ def update_home(home: Home, patch: HomePatch, now: datetime) -> None:
 
 def delete_home(home: Home) -> None:
     # The lock makes a concurrent claim or move into this home wait.
-    db.session.refresh(home, with_for_update=True)
+    db.session.execute(sa.select(Home.id).where(Home.id == home.id).with_for_update())
     if db.session.scalar(sa.exists().where(Device.home_id == home.id).select()):
         raise ApiError(409, "home_not_empty", "Move or delete this home's devices first.")
     db.session.delete(home)

@@ -42,8 +42,12 @@ class FakePushSender:
 class FakeMailSender:
     def __init__(self):
         self.sent_mails = []
+        self.remaining_failure_count = 0
 
     def send_mail(self, recipient, subject, body):
+        if self.remaining_failure_count:
+            self.remaining_failure_count -= 1
+            raise ConnectionRefusedError("The mail server is down")
         self.sent_mails.append({"recipient": recipient, "subject": subject, "body": body})
 
 
@@ -55,7 +59,7 @@ class SocketRecorder:
     def emit(self, name, payload, to):
         self.emitted_events.append((name, payload, [to] if isinstance(to, str) else to))
 
-    def disconnect(self, socket_id):
+    def disconnect(self, socket_id, namespace):
         self.disconnected_socket_ids.append(socket_id)
 
     def get_payloads(self, account, name):

@@ -1,0 +1,83 @@
+from functools import partial
+
+import pytest
+
+from tests.support.accounts import share_device, sign_up
+from tests.support.concurrency import run_concurrently
+from tests.support.devices import add_device
+from tests.support.ingest import send_readings
+
+
+@pytest.fixture
+def device(owner):
+    return add_device(owner)
+
+
+@pytest.fixture
+def share_id(owner, other_user, device):
+    return share_device(owner, device, other_user)
+
+
+def test_member_sees_only_the_shared_device(owner, other_user, device, share_id):
+    add_device(owner, name="Private")
+
+    devices = other_user.get("/devices").json
+
+    assert [(item["id"], item["role"]) for item in devices] == [(device.id, "member")]
+
+
+def test_member_gets_the_devices_alarms(other_user, device, share_id, clock):
+    send_readings(device, clock, pm25=[80, 80])
+
+    assert len(other_user.get_alerts("alarm")) == 1
+
+
+def test_limit_of_10_members_holds_under_concurrent_accepts(app, owner, device):
+    requests = []
+    for index in range(12):
+        account = sign_up(app, f"member{index}@example.com")
+        share = owner.post(f"/devices/{device.id}/shares", {"inviteeEmail": account.email}).json
+        requests.append(partial(account.post, f"/shares/{share['id']}/accept"))
+
+    assert run_concurrently(requests) == [200] * 10 + [409] * 2
+
+
+def test_revoke_tells_the_open_app_to_drop_the_device(owner, other_user, device, share_id, sockets):
+    owner.delete(f"/shares/{share_id}")
+
+    assert sockets.get_payloads(other_user, "deviceRemoved") == [{"deviceId": device.id}]
+
+
+def test_revoke_removes_only_the_members_alerts(owner, other_user, device, share_id, clock):
+    send_readings(device, clock, pm25=[80, 80])
+
+    owner.delete(f"/shares/{share_id}")
+
+    assert (len(owner.get_alerts()), other_user.get_alerts()) == (1, [])
+
+
+def test_nothing_reaches_a_revoked_member_with_an_open_socket(
+    owner, other_user, device, share_id, clock, sockets, gateways
+):
+    owner.delete(f"/shares/{share_id}")
+    sockets.emitted_events.clear()
+    gateways.push_sender.sent_notifications.clear()
+
+    send_readings(device, clock, pm25=[80, 80])
+
+    reached_socket_ids = {socket_id for *_, ids in sockets.emitted_events for socket_id in ids}
+    assert reached_socket_ids == {owner.socket_id}
+    assert gateways.push_sender.get_notifications(other_user) == []
+    assert other_user.get_alerts() == []
+
+
+def test_revoked_share_cannot_be_accepted_again(owner, other_user, share_id):
+    owner.delete(f"/shares/{share_id}")
+
+    assert other_user.post(f"/shares/{share_id}/accept").status_code == 404
+
+
+def test_member_can_leave(owner, other_user, device, share_id):
+    other_user.delete(f"/devices/{device.id}/membership")
+
+    assert owner.get(f"/devices/{device.id}/shares").json == []
