@@ -1,5 +1,6 @@
 import type { Home, Overview, Schemas } from '../types/api';
 import { callApi } from './client';
+import { sendWithPhoneTimeZone } from './sendWithPhoneTimeZone';
 
 export function fetchHomes(): Promise<Home[]> {
   return callApi(api => api.GET('/homes'));
@@ -23,4 +24,26 @@ export function updateHome(
       body: changes,
     }),
   );
+}
+
+export function createHome(name: string): Promise<Home> {
+  return sendWithPhoneTimeZone(timeZone =>
+    callApi(api => api.POST('/homes', { body: { name, timeZone } })),
+  );
+}
+
+export function deleteHome(homeId: string) {
+  const params = { path: { home_id: homeId } };
+  return callApi(api => api.DELETE('/homes/{home_id}', { params }));
+}
+
+export function lowerPm25Limits(homeId: string) {
+  const params = { path: { home_id: homeId } };
+  return callApi(api =>
+    api.POST('/homes/{home_id}/sensitive-limits', { params }),
+  );
+}
+
+export function fetchTimeZones(): Promise<string[]> {
+  return callApi(api => api.GET('/time-zones'));
 }

@@ -2,13 +2,22 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { useServerConnection } from '../hooks/useServerConnection';
+import { AccountSecurityScreen } from '../screens/main/AccountSecurity';
 import { ActivityScreen } from '../screens/main/Activity';
 import { AddDeviceScreen } from '../screens/main/AddDevice';
 import { AlarmLimitsScreen } from '../screens/main/AlarmLimits';
 import { ConsumablesScreen } from '../screens/main/Consumables';
 import { DeviceDetailScreen } from '../screens/main/DeviceDetail';
 import { EditDeviceScreen } from '../screens/main/EditDevice';
+import { GroupEditorScreen } from '../screens/main/GroupEditor';
+import { GroupsScreen } from '../screens/main/Groups';
 import { HomeLocationScreen } from '../screens/main/HomeLocation';
+import { HomeSettingsScreen } from '../screens/main/HomeSettings';
+import { HomesScreen } from '../screens/main/Homes';
+import { ProfileScreen } from '../screens/main/Profile';
+import { ScenarioEditorScreen } from '../screens/main/ScenarioEditor';
+import { ScenariosScreen } from '../screens/main/Scenarios';
+import { ShareScreen } from '../screens/main/Share';
 import { ShopScreen } from '../screens/main/Shop';
 import { WeatherScreen } from '../screens/main/Weather';
 import { TabNavigator } from './TabNavigator';
@@ -32,6 +41,15 @@ export function MainNavigator() {
       <Stack.Screen name="Shop" component={ShopScreen} />
       <Stack.Screen name="Weather" component={WeatherScreen} />
       <Stack.Screen name="HomeLocation" component={HomeLocationScreen} />
+      <Stack.Screen name="Share" component={ShareScreen} />
+      <Stack.Screen name="Homes" component={HomesScreen} />
+      <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />
+      <Stack.Screen name="Groups" component={GroupsScreen} />
+      <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
+      <Stack.Screen name="Scenarios" component={ScenariosScreen} />
+      <Stack.Screen name="ScenarioEditor" component={ScenarioEditorScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="AccountSecurity" component={AccountSecurityScreen} />
     </Stack.Navigator>
   );
 }

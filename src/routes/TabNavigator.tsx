@@ -5,6 +5,7 @@ import {
 
 import { AlertsScreen } from '../screens/main/Alerts';
 import { HomeScreen } from '../screens/main/Home';
+import { MeScreen } from '../screens/main/Me';
 import { ProtectionScreen } from '../screens/main/Protection';
 import { StatisticsScreen } from '../screens/main/Statistics';
 import { TabBar } from './TabBar';
@@ -26,6 +27,7 @@ export function TabNavigator({ navigation }: MainStackProps<'Tabs'>) {
       <Tab.Screen name="Statistics" component={StatisticsScreen} />
       <Tab.Screen name="Protection" component={ProtectionScreen} />
       <Tab.Screen name="Alerts" component={AlertsScreen} />
+      <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );
 }

@@ -36,6 +36,13 @@ export type MainStackParams = {
   Weather: { homeId: string };
   HomeLocation: { homeId: string };
   Homes: undefined;
+  HomeSettings: { homeId: string };
+  Groups: undefined;
+  GroupEditor: { homeId: string; groupId?: string };
+  Scenarios: undefined;
+  ScenarioEditor: { homeId: string; scenarioId?: string; templateId?: string };
+  Profile: undefined;
+  AccountSecurity: undefined;
 };
 
 export type AuthStackProps<Name extends keyof AuthStackParams> =

@@ -13,7 +13,7 @@ import {
 } from '../../../components/common';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useUpdateHome } from '../../../hooks/useHomeMutations';
+import { useUpdateHome } from '../../../hooks/useHomeSettings';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Home } from '../../../types/api';
 import { formatNumberInput, roundNumber } from '../../../utils/numbers';
@@ -39,7 +39,7 @@ const FIELDS = [
 export function LocationForm({ home }: { home: Home }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const updateHome = useUpdateHome();
+  const updateHome = useUpdateHome(home.id);
   const form = useForm({
     resolver: yupResolver(locationSchema),
     defaultValues: {
@@ -53,7 +53,7 @@ export function LocationForm({ home }: { home: Home }) {
       lat: parseCoordinate(lat, 'lat'),
       lon: parseCoordinate(lon, 'lon'),
     };
-    await updateHome.mutateAsync({ homeId: home.id, changes });
+    await updateHome.mutateAsync(changes);
     showToast({ title: 'Location saved' });
     navigation.goBack();
   });

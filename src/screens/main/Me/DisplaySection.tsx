@@ -1,0 +1,79 @@
+import { useState } from 'react';
+
+import {
+  ListRow,
+  OptionSheet,
+  RowGroup,
+  SectionHeading,
+  SegmentedControl,
+  type Option,
+} from '../../../components/common';
+import { useUserPreference } from '../../../hooks/useAccount';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import {
+  updateSettings,
+  useSettingsStore,
+  type AppearanceSetting,
+} from '../../../store/settingsStore';
+import type { TemperatureUnit, User } from '../../../types/api';
+import { TEMPERATURE_SYMBOLS } from '../../../utils/units';
+
+const UNIT_OPTIONS: Option<TemperatureUnit>[] = [
+  { value: 'celsius', label: TEMPERATURE_SYMBOLS.celsius },
+  { value: 'fahrenheit', label: TEMPERATURE_SYMBOLS.fahrenheit },
+];
+
+const APPEARANCE_OPTIONS: Option<AppearanceSetting>[] = [
+  {
+    value: 'system',
+    label: 'System',
+    description: 'Follows your phone',
+    icon: 'cellphone',
+  },
+  { value: 'light', label: 'Light', icon: 'white-balance-sunny' },
+  { value: 'dark', label: 'Dark', icon: 'weather-night' },
+];
+
+export function DisplaySection({ user }: { user: User }) {
+  const isOnline = useIsOnline();
+  const [unit, saveUnit] = useUserPreference(user, 'temperatureUnit');
+  const appearance = useSettingsStore(settings => settings.appearance);
+  const [isChoosingAppearance, setIsChoosingAppearance] = useState(false);
+
+  return (
+    <>
+      <SectionHeading title="Display" />
+      <RowGroup>
+        <ListRow
+          icon="thermometer"
+          title="Temperature"
+          trailing={
+            <SegmentedControl
+              label="Temperature unit"
+              options={UNIT_OPTIONS}
+              value={unit}
+              disabled={!isOnline}
+              onChange={saveUnit}
+            />
+          }
+        />
+        <ListRow
+          icon="theme-light-dark"
+          title="Appearance"
+          value={
+            APPEARANCE_OPTIONS.find(({ value }) => value === appearance)?.label
+          }
+          onPress={() => setIsChoosingAppearance(true)}
+        />
+      </RowGroup>
+      <OptionSheet
+        visible={isChoosingAppearance}
+        title="Appearance"
+        options={APPEARANCE_OPTIONS}
+        value={appearance}
+        onSelect={value => updateSettings({ appearance: value })}
+        onClose={() => setIsChoosingAppearance(false)}
+      />
+    </>
+  );
+}

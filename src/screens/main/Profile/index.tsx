@@ -1,0 +1,92 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+
+import {
+  Button,
+  FormTextField,
+  ListRow,
+  Notice,
+  QueryContent,
+  RowGroup,
+  Screen,
+  showToast,
+  Stack,
+} from '../../../components/common';
+import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
+import { Avatar } from '../../../components/household/Avatar';
+import { useUpdateUser } from '../../../hooks/useAccount';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useUser } from '../../../hooks/useUser';
+import type { MainStackProps } from '../../../routes/types';
+import type { User } from '../../../types/api';
+import { formatDate } from '../../../utils/dates';
+import { createNameSchema } from '../../../utils/validation';
+
+const schema = object({ displayName: createNameSchema() });
+
+function ProfileForm({ user }: { user: User }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const updateUser = useUpdateUser();
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { displayName: user.displayName },
+  });
+  const submit = useFormSubmit(form, async values => {
+    await updateUser.mutateAsync(values);
+    showToast({ title: 'Profile saved' });
+    navigation.goBack();
+  });
+
+  return (
+    <Stack gap="lg">
+      <Stack align="center">
+        <Avatar
+          size={96}
+          name={form.watch('displayName').trim() || user.displayName}
+        />
+      </Stack>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        icon="account-outline"
+        hint="People you share a device with see this name."
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <RowGroup>
+        <ListRow icon="email-outline" title="E-mail" subtitle={user.email} />
+        <ListRow
+          icon="calendar-outline"
+          title="Joined"
+          subtitle={formatDate(user.createdAt)}
+        />
+      </RowGroup>
+      <Notice message={form.formState.errors.root?.message} />
+      <Button
+        label="Save"
+        loading={form.formState.isSubmitting}
+        disabled={!isOnline}
+        onPress={submit}
+      />
+      <UnsavedChangesGuard control={form.control} />
+    </Stack>
+  );
+}
+
+export function ProfileScreen({ navigation }: MainStackProps<'Profile'>) {
+  const userQuery = useUser();
+  return (
+    <Screen title="Profile" onBack={navigation.goBack}>
+      <QueryContent query={userQuery}>
+        {user => <ProfileForm user={user} />}
+      </QueryContent>
+    </Screen>
+  );
+}

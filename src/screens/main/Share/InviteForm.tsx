@@ -1,0 +1,83 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { object } from 'yup';
+
+import {
+  Button,
+  FormTextField,
+  IconTile,
+  Notice,
+  Row,
+  showToast,
+  Stack,
+  Typography,
+} from '../../../components/common';
+import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useServerInfo } from '../../../hooks/useServerInfo';
+import { useCreateShare } from '../../../hooks/useShares';
+import { emailSchema } from '../../../utils/validation';
+
+const schema = object({ inviteeEmail: emailSchema });
+
+export function InviteForm({ deviceId }: { deviceId: string }) {
+  const isOnline = useIsOnline();
+  const { data: serverInfo } = useServerInfo();
+  const createShare = useCreateShare(deviceId);
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { inviteeEmail: '' },
+  });
+  const submit = useFormSubmit(form, async ({ inviteeEmail }) => {
+    const share = await createShare.mutateAsync(inviteeEmail);
+    form.resetField('inviteeEmail');
+    Keyboard.dismiss();
+    showToast({ title: `Invited ${share.inviteeEmail}` });
+  });
+
+  return (
+    <>
+      <Row>
+        <IconTile icon="account-plus-outline" tone="info" />
+        <Stack grow gap="none">
+          <Typography role="heading" variant="strong">
+            Invite someone
+          </Typography>
+          <Typography variant="caption" color="secondary">
+            They can see and control this device, but not change or share it.
+          </Typography>
+        </Stack>
+      </Row>
+      <FormTextField
+        control={form.control}
+        name="inviteeEmail"
+        label="E-mail"
+        icon="email-outline"
+        placeholder="name@example.com"
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="send"
+        onSubmitEditing={submit}
+      />
+      {serverInfo?.mailEnabled === false && (
+        <Notice
+          tone="info"
+          icon="email-off-outline"
+          message="This server can’t send e-mail. People with an account see the invitation in Alerts; give anyone else its code."
+        />
+      )}
+      <Notice message={form.formState.errors.root?.message} />
+      <Button
+        label="Send invitation"
+        loading={form.formState.isSubmitting}
+        disabled={!isOnline}
+        onPress={submit}
+      />
+      <UnsavedChangesGuard control={form.control} />
+    </>
+  );
+}
