@@ -1,10 +1,9 @@
 """The application factory."""
 
-import importlib
-import pkgutil
 from pathlib import Path
 
 from apiflask import APIFlask
+from flask import Response
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -15,6 +14,7 @@ from airnook.api.limits import MAX_BODY_BYTES
 from airnook.api.rate_limits import init_rate_limits
 from airnook.context import Gateways
 from airnook.database import build_engine_url, db
+from airnook.features import register_features
 from airnook.jobs import create_celery
 from airnook.realtime.server import init_socket_server
 from airnook.settings import Settings
@@ -22,14 +22,10 @@ from airnook.settings import Settings
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
-def register_features(app: APIFlask) -> None:
-    """Import each feature package's models and tasks, and register its routes."""
-    for package in pkgutil.iter_modules([str(Path(__file__).parent)]):
-        for module in pkgutil.iter_modules([str(Path(__file__).parent / package.name)]):
-            if module.name in {"models", "tasks", "routes", "handlers"}:
-                imported = importlib.import_module(f"airnook.{package.name}.{module.name}")
-                if module.name == "routes":
-                    app.register_blueprint(imported.blueprint)
+def forbid_caching(response: Response) -> Response:
+    """Keep tokens and household data out of the phones' HTTP caches, which outlive a sign-out."""
+    response.cache_control.no_store = True
+    return response
 
 
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
@@ -50,6 +46,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    app.after_request(forbid_caching)
     init_error_handling(app)
     init_authentication(app)
     init_rate_limits(app, settings)

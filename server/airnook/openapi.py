@@ -9,7 +9,7 @@ from apiflask import APIFlask
 
 from airnook.accounts.authentication import ANONYMOUS_VIEWS
 from airnook.api.errors import ErrorOut
-from airnook.app import register_features
+from airnook.features import register_features
 from airnook.realtime.schemas import SocketEvents
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"

@@ -10,7 +10,7 @@ import flask_migrate
 
 from airnook.ingest.loop import run_ingest
 from dev.application import create_dev_app, load_dev_settings
-from dev.demo_accounts import DEMO_EMAIL, DEMO_PASSWORD, load_spare_devices
+from dev.demo_accounts import load_spare_devices
 from dev.demo_home import load_demo_home
 from dev.device_commands import device_commands
 from dev.fake_device_cloud import DevCommandError, FakeDeviceCloud
@@ -36,7 +36,6 @@ def prepare_stack(reset: bool, demo: bool) -> None:
         load_spare_devices()
         if demo:
             load_demo_home()
-            click.echo(f"Demo login: {DEMO_EMAIL} / {DEMO_PASSWORD}")
 
 
 @dev_commands.command(name="web")

@@ -9,14 +9,14 @@ from airnook.context import Gateways
 from airnook.database import Base, db
 from airnook.realtime.server import socket_server
 from airnook.settings import Settings
-from tests.support.accounts import ApiClient, sign_up
-from tests.support.fakes import FakeDeviceCloud, FakeMailSender, FakePushSender, SocketRecorder
-from tests.support.services import (
+from dev.temporary_services import (
     REDIS_URL,
     create_temporary_database,
     create_temporary_redis_prefix,
     delete_redis_keys,
 )
+from tests.support.accounts import ApiClient, sign_up
+from tests.support.fakes import FakeDeviceCloud, FakeMailSender, FakePushSender, SocketRecorder
 
 START_TIME = datetime(2027, 1, 11, 12, 0, tzinfo=UTC)
 

@@ -8,7 +8,7 @@ from uuid import UUID
 from flask import Flask, g, request
 from flask_jwt_extended import JWTManager, create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
+from jwt import Key, PyJWTError
 
 from airnook.accounts.models import AuthSession, User
 from airnook.api.errors import ApiError
@@ -54,6 +54,8 @@ def get_current_user() -> User:
 
 
 def init_authentication(app: Flask) -> None:
+    key = Key.from_secret(app.config["SECRET_KEY"].encode(), "HS256")
+    app.config["JWT_SECRET_KEY"] = key
     JWTManager(app)
 
     @app.before_request

@@ -8,9 +8,19 @@ from sqlalchemy.orm import joinedload
 from airnook.accounts.models import User
 from airnook.api.errors import NotFoundError
 from airnook.database import db
-from airnook.devices.access import require_owner, select_accessible_devices
+from airnook.devices.access import DEVICE_ACCESS, require_owner, select_accessible_devices
 from airnook.devices.models import Device
 from airnook.homes.models import Home
+
+
+def select_household_ids(home: Home) -> sa.CompoundSelect[UUID]:
+    """Select the owner of `home` and the members of its devices."""
+    return sa.union(
+        sa.select(sa.literal(home.owner_id)),
+        sa.select(DEVICE_ACCESS.c.user_id)
+        .join(Device, Device.id == DEVICE_ACCESS.c.device_id)
+        .where(Device.home_id == home.id),
+    )
 
 
 def select_accessible_homes(user: User) -> sa.Select[Home]:

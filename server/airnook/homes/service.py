@@ -13,6 +13,7 @@ from airnook.database import db
 from airnook.devices.access import DEVICE_ACCESS, get_role
 from airnook.devices.locking import lock_devices
 from airnook.devices.models import Device
+from airnook.homes.access import select_household_ids
 from airnook.homes.models import Home
 from airnook.homes.schemas import HomeIn, HomeOut, HomePatch
 from airnook.metrics.definitions import Direction, Metric
@@ -59,15 +60,6 @@ def serialize_home(user: User, home: Home, device_count: int) -> HomeOut:
     )
 
 
-def queue_home_changes(home: Home, *resources: Resource) -> None:
-    user_ids = db.session.scalars(
-        sa.select(DEVICE_ACCESS.c.user_id)
-        .join(Device, Device.id == DEVICE_ACCESS.c.device_id)
-        .where(Device.home_id == home.id)
-    )
-    queue_user_changes([home.owner_id, *user_ids], *resources)
-
-
 def require_complete_location(home: Home) -> None:
     if (home.lat is None) != (home.lon is None):
         field = "lat" if home.lat is None else "lon"
@@ -99,9 +91,10 @@ def update_home(home: Home, patch: HomePatch, now: datetime) -> None:
     require_complete_location(home)
     if home.time_zone != previous_time_zone:
         reschedule_home_scenarios(home, now)
-    if patch.lat is not None or patch.lon is not None:
+    if {"lat", "lon"} & patch.model_fields_set:
         request_home_weather(home, now)
-    queue_home_changes(home, Resource.HOMES, Resource.DEVICES, Resource.SCENARIOS)
+    user_ids = db.session.scalars(select_household_ids(home)).all()
+    queue_user_changes(user_ids, Resource.HOMES, Resource.DEVICES, Resource.SCENARIOS)
 
 
 def delete_home(home: Home) -> None:

@@ -74,3 +74,7 @@ def test_profile_change_leaves_other_fields_alone(owner):
     user = owner.patch("/me", {"temperatureUnit": "fahrenheit"}).json
 
     assert (user["temperatureUnit"], user["displayName"]) == ("fahrenheit", "Olive")
+
+
+def test_response_with_a_token_is_not_cacheable(owner):
+    assert owner.post("/auth/refresh").headers["Cache-Control"] == "no-store"
