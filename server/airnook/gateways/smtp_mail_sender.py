@@ -4,6 +4,7 @@ import smtplib
 import ssl
 from urllib.parse import parse_qs, unquote, urlsplit
 
+from flask import Flask
 from flask_mail import Connection, Mail, Message
 
 SMTP_TIMEOUT_SECONDS = 10
@@ -39,22 +40,23 @@ class SmtpMailSender:
         parts = urlsplit(smtp_url)
         default_starttls = "false" if parts.hostname in LOOPBACK_HOSTS else "true"
         starttls = parse_qs(parts.query).get("starttls", [default_starttls])[0]
-        self.sender = sender
         self.mail = Mail()
-        self.mail.state = self.mail.init_mail(
-            {
-                "MAIL_SERVER": parts.hostname,
-                "MAIL_PORT": parts.port or DEFAULT_PORTS[parts.scheme],
-                "MAIL_USE_SSL": parts.scheme == "smtps",
-                "MAIL_USE_TLS": parts.scheme == "smtp" and starttls != "false",
-                "MAIL_USERNAME": unquote(parts.username or ""),
-                "MAIL_PASSWORD": unquote(parts.password or ""),
-            }
-        )
+        self.config = {
+            "MAIL_SERVER": parts.hostname,
+            "MAIL_PORT": parts.port or DEFAULT_PORTS[parts.scheme],
+            "MAIL_USE_SSL": parts.scheme == "smtps",
+            "MAIL_USE_TLS": parts.scheme == "smtp" and starttls != "false",
+            "MAIL_USERNAME": unquote(parts.username or ""),
+            "MAIL_PASSWORD": unquote(parts.password or ""),
+            "MAIL_DEFAULT_SENDER": sender,
+        }
+
+    def init_app(self, app: Flask) -> None:
+        app.config.update(self.config)
+        self.mail = Mail(app)
 
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         # A subject holds names that users typed; a line break in it would start a new header.
         single_line_subject = " ".join(subject.split())
-        message = Message(single_line_subject, [recipient], body, sender=self.sender)
         with VerifiedConnection(self.mail) as connection:
-            connection.send(message)
+            connection.send(Message(single_line_subject, [recipient], body))

@@ -1,9 +1,13 @@
 """The entry of the worker and beat processes."""
 
+import logging
+
 from celery import Celery
-from celery.signals import setup_logging
+from celery.signals import beat_init, setup_logging, worker_ready
 
 from airnook.wsgi import app
+
+logger = logging.getLogger(__name__)
 
 celery: Celery = app.extensions["celery"]
 
@@ -11,3 +15,9 @@ celery: Celery = app.extensions["celery"]
 @setup_logging.connect
 def keep_logging_configuration(**signal_arguments: object) -> None:
     """Celery leaves the root logger alone when this signal has a receiver."""
+
+
+@worker_ready.connect
+@beat_init.connect
+def log_start(**signal_arguments: object) -> None:
+    logger.info("Celery has started")
