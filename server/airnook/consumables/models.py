@@ -25,7 +25,7 @@ class Consumable(Base):
     custom_buy_url: Mapped[str | None]
     # The last value of the device's usage counter. Without one, running time counts.
     counter_hours: Mapped[float | None]
-    counter_reported_at: Mapped[datetime | None]
+    counter_changed_at: Mapped[datetime | None]
     # The value of `DeviceState.running_hours` that `used_hours` already includes.
     counted_running_hours: Mapped[float]
     # Usage since `created_at`, across replacements. The daily average is its slope.

@@ -32,14 +32,15 @@ def get_remaining_percent(consumable: Consumable) -> float:
 
 
 def apply_counter(consumable: Consumable, counter_hours: float, at: datetime) -> None:
-    if consumable.counter_reported_at and at < consumable.counter_reported_at:
+    is_outdated = consumable.counter_changed_at is not None and at < consumable.counter_changed_at
+    if is_outdated or counter_hours == consumable.counter_hours:
         return
     if consumable.counter_hours is None:
         consumable.used_hours = counter_hours
     elif counter_hours > consumable.counter_hours:
         consumable.used_hours += counter_hours - consumable.counter_hours
         consumable.total_hours += counter_hours - consumable.counter_hours
-    consumable.counter_hours, consumable.counter_reported_at = counter_hours, at
+    consumable.counter_hours, consumable.counter_changed_at = counter_hours, at
 
 
 def apply_counters(counters: Mapping[UUID, Sequence[CounterReport]], now: datetime) -> None:

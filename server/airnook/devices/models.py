@@ -47,8 +47,8 @@ class DeviceState(Base):
     running_since: Mapped[datetime | None]
     # Time online with the power on, since the claim.
     running_hours: Mapped[float] = mapped_column(default=0)
-    # Metric name to [value, Unix time in seconds].
-    latest_readings: Mapped[dict[str, list[float]]] = mapped_column(JSONB, default=dict)
+    # Metric name to [value, Unix time in seconds]. JSONB would be converted with every report.
+    latest_readings: Mapped[dict[str, list[float]]] = mapped_column(sa.JSON, default=dict)
     offline_alerted: Mapped[bool] = mapped_column(default=False)
     # The ingest partition that stored the last report.
     partition_index: Mapped[int] = mapped_column(sa.SmallInteger, default=0)

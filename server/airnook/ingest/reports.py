@@ -1,53 +1,29 @@
 """Stores the reports of claimed devices, with a constant number of statements per batch."""
 
+import logging
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
-
-from msgspec import Struct
 
 from airnook.alerts.service import clear_alerts
-from airnook.bulk import match_any, select_fields, update_rows
 from airnook.commands.resolution import confirm_commands
 from airnook.consumables.usage import apply_counters
 from airnook.context import get_settings
-from airnook.database import db
-from airnook.devices.capabilities import DeviceKind
-from airnook.devices.locking import select_for_lock
-from airnook.devices.models import Device, DeviceState
 from airnook.devices.status import is_recent
 from airnook.devices.status_events import queue_status_events
-from airnook.gateways.device_cloud import DeviceAddress, DeviceReport
+from airnook.gateways.device_cloud import DeviceReport
+from airnook.ingest.records import UPDATE_STATES, StateRecord, lock_device_records, update_rows
 from airnook.ingest.rules import RuleEvaluator
-from airnook.ingest.state import StateRecord, apply_readings, apply_report, drop_cached_readings
+from airnook.ingest.state import apply_readings, apply_report, drop_cached_readings
 from airnook.ingest.validation import get_report_time, get_valid_readings
+from airnook.readings.partitions import get_retention_start
 from airnook.readings.storage import store_readings
+from airnook.throttled_logging import log_throttled
+
+logger = logging.getLogger(__name__)
 
 
-class DeviceRecord(Struct, gc=False):
-    id: UUID
-    series_id: int
-    kind: DeviceKind
-
-
-def lock_reporting_devices(reports: Sequence[DeviceReport]) -> dict[DeviceAddress, DeviceRecord]:
-    serials = {report.address.serial for report in reports}
-    rows = db.session.execute(
-        select_for_lock(
-            Device.protocol, Device.serial, Device.id, Device.series_id, Device.kind
-        ).where(match_any(Device.serial, serials))
-    )
-    return {DeviceAddress(*row[:2]): DeviceRecord(*row[2:]) for row in rows}
-
-
-def load_states(device_ids: Sequence[UUID]) -> dict[UUID, StateRecord]:
-    statement = select_fields(DeviceState, StateRecord)
-    rows = db.session.execute(statement.where(match_any(DeviceState.device_id, device_ids)))
-    return {row.device_id: StateRecord(*row) for row in rows}
-
-
-def end_offline_periods(states: Iterable[StateRecord], now: datetime) -> None:
+def end_offline_periods(states: Sequence[StateRecord], now: datetime) -> None:
     returned_states = [
         state for state in states if state.offline_alerted and is_recent(state.last_seen_at, now)
     ]
@@ -58,13 +34,12 @@ def end_offline_periods(states: Iterable[StateRecord], now: datetime) -> None:
 
 def store_reports(reports: Sequence[DeviceReport], now: datetime) -> list[DeviceReport]:
     """Store the reports of claimed devices, in order, and return those of other devices."""
-    devices = lock_reporting_devices(reports) if reports else {}
+    devices = lock_device_records({report.address.serial for report in reports})
     if not devices:
         return list(reports)
-    device_ids = [device.id for device in devices.values()]
-    states = load_states(device_ids)
-    rule_evaluator = RuleEvaluator(device_ids, now)
+    rule_evaluator = RuleEvaluator(now)
     partition_index = get_settings().ingest_partition_index
+    retention_start = get_retention_start(now)
     series_reports, claimed_reports, unclaimed_reports = [], [], []
     counters = defaultdict(list)
 
@@ -73,23 +48,27 @@ def store_reports(reports: Sequence[DeviceReport], now: datetime) -> list[Device
         if device is None:
             unclaimed_reports.append(report)
             continue
-        claimed_reports.append((device.id, report))
-        state, at, readings = states[device.id], get_report_time(report), get_valid_readings(report)
+        state, at, readings = device.state, get_report_time(report), get_valid_readings(report)
+        claimed_reports.append((state.device_id, report))
+        if at < retention_start:
+            log_throttled(logger, "Dropped a report from %r with the time %s", device.serial, at)
+            continue
         state.partition_index = partition_index
         apply_report(state, report, at, device.kind)
         if report.repeats_cached_values:
             readings = drop_cached_readings(state, readings, at)
-        rule_evaluator.evaluate_readings(device.id, apply_readings(state, readings, at), at)
+        rule_evaluator.evaluate_readings(device, apply_readings(state, readings, at), at)
         series_reports.append((device.series_id, at, readings))
         if report.used_hours:
-            counters[device.id].append((at, report.used_hours))
+            counters[state.device_id].append((at, report.used_hours))
 
+    states = [device.state for device in devices.values()]
     store_readings(series_reports, now)
-    end_offline_periods(states.values(), now)
-    update_rows(DeviceState, list(states.values()))
+    end_offline_periods(states, now)
+    update_rows(UPDATE_STATES, states)
     rule_evaluator.store_outcome()
     apply_counters(counters, now)
     # The status goes first, so that a control shows its new value when its command completes.
-    queue_status_events(device_ids, now)
+    queue_status_events([state.device_id for state in states], now)
     confirm_commands(claimed_reports)
     return unclaimed_reports

@@ -1,35 +1,15 @@
 """Applies reports to a device's state, in memory."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
 
-from msgspec import Struct
-
-from airnook.devices.capabilities import DeviceKind, Mode, get_fan_speeds
+from airnook.devices.capabilities import DeviceKind, get_fan_speeds
 from airnook.devices.status import is_recent
 from airnook.gateways.device_cloud import DeviceReport, ReportedState
+from airnook.ingest.records import StateRecord
 from airnook.metrics.definitions import Metric
 
 HOUR = timedelta(hours=1)
 CACHED_VALUE_INTERVAL_SECONDS = 60
-
-
-class StateRecord(Struct, gc=False):
-    """A `DeviceState` row without the cost of an ORM instance."""
-
-    device_id: UUID
-    last_seen_at: datetime | None
-    last_report_at: datetime | None
-    state_reported_at: datetime | None
-    power: bool | None
-    mode: Mode | None
-    fan_speed: int | None
-    wearing: bool | None
-    running_since: datetime | None
-    running_hours: float
-    latest_readings: dict[str, list[float]]
-    offline_alerted: bool
-    partition_index: int
 
 
 def is_running(state: StateRecord) -> bool:
@@ -94,6 +74,6 @@ def apply_readings(
     for metric, value in readings.items():
         latest_reading = state.latest_readings.get(metric)
         if latest_reading is None or unix_time > latest_reading[1]:
-            state.latest_readings[metric] = [value, unix_time]
+            state.latest_readings[metric] = (value, unix_time)
             newest_readings[metric] = value
     return newest_readings

@@ -447,7 +447,7 @@ def upgrade() -> None:
         sa.Column("default_buy_url", sa.Text(), nullable=True),
         sa.Column("custom_buy_url", sa.Text(), nullable=True),
         sa.Column("counter_hours", sa.Double(), nullable=True),
-        sa.Column("counter_reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("counter_changed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("counted_running_hours", sa.Double(), nullable=False),
         sa.Column("total_hours", sa.Double(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -475,7 +475,7 @@ def upgrade() -> None:
         sa.Column("wearing", sa.Boolean(), nullable=True),
         sa.Column("running_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("running_hours", sa.Double(), nullable=False),
-        sa.Column("latest_readings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("latest_readings", sa.JSON(), nullable=False),
         sa.Column("offline_alerted", sa.Boolean(), nullable=False),
         sa.Column("partition_index", sa.SmallInteger(), nullable=False),
         sa.ForeignKeyConstraint(

@@ -97,6 +97,16 @@ def test_older_reading_is_stored_but_does_not_replace_the_latest(owner, device):
     assert get_latest_values(owner, device) == {"pm25": 10}
 
 
+@pytest.mark.parametrize("time_text", ["1970-01-01T00:00:00Z", "0001-01-01T00:00:00+05:00"])
+def test_report_from_before_the_retention_period_is_dropped(owner, time_text):
+    device = add_device(owner, online=False)
+
+    device.send_report(at=datetime.fromisoformat(time_text), pm25=10)
+    device.send_report(co2=700)
+
+    assert get_latest_values(owner, device) == {"co2": 700}
+
+
 def test_each_metric_has_its_own_latest_reading(owner, device):
     device.send_report(pm25=10)
 
