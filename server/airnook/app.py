@@ -3,7 +3,7 @@
 from pathlib import Path
 
 from apiflask import APIFlask
-from flask import Response
+from flask import Response, request
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -28,6 +28,13 @@ def forbid_caching(response: Response) -> Response:
     return response
 
 
+def end_read_transaction(response: Response) -> Response:
+    """Commit after a read: psycopg discards its prepared statements on every rollback."""
+    if request.method == "GET" and response.status_code == 200:
+        db.session.commit()
+    return response
+
+
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     app = APIFlask("airnook", enable_openapi=False, static_folder=None)
     app.json = StrictJsonProvider(app)
@@ -47,6 +54,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     app.after_request(forbid_caching)
+    app.after_request(end_read_transaction)
     init_error_handling(app)
     init_authentication(app)
     init_rate_limits(app, settings)

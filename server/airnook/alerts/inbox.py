@@ -1,13 +1,14 @@
 """One user's alerts: listing, counting and marking as read."""
 
 import sqlalchemy as sa
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from airnook.accounts.models import User
 from airnook.alerts.models import Alert
 from airnook.alerts.schemas import AlertPageOut, AlertPageQuery
 from airnook.api.pagination import fetch_page
 from airnook.database import db
+from airnook.devices.models import Device
 from airnook.realtime.events import Resource, queue_user_changes
 
 MAX_UNREAD_COUNT = 100
@@ -17,7 +18,9 @@ def list_alerts(user: User, query: AlertPageQuery) -> AlertPageOut:
     statement = (
         sa.select(Alert)
         .where(Alert.user_id == user.id)
-        .options(joinedload(Alert.share), selectinload(Alert.device))
+        .options(
+            joinedload(Alert.share), joinedload(Alert.device).load_only(Device.name).raiseload("*")
+        )
     )
     if query.type:
         statement = statement.where(Alert.type == query.type)

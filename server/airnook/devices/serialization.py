@@ -7,6 +7,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from airnook.accounts.models import User
 from airnook.alarms.models import AlarmRule
+from airnook.bulk import match_any
 from airnook.consumables.service import serialize_consumables
 from airnook.database import db
 from airnook.devices.access import Role, get_role
@@ -24,7 +25,7 @@ def count_by_device(
 ) -> dict[UUID, int]:
     statement = (
         sa.select(device_id_column, sa.func.count())
-        .where(device_id_column.in_([device.id for device in devices]), *conditions)
+        .where(match_any(device_id_column, (device.id for device in devices)), *conditions)
         .group_by(device_id_column)
     )
     return dict(db.session.execute(statement).all())

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from airnook.devices.capabilities import DeviceKind
 from airnook.devices.models import Device, DeviceState
 from airnook.devices.schemas import DeviceStatusOut, LatestReadingOut
-from airnook.metrics.definitions import Metric
+from airnook.metrics.definitions import METRIC_DEFINITIONS, Metric
 from airnook.metrics.levels import classify_level
 
 OFFLINE_TIMEOUT = timedelta(minutes=5)
@@ -23,7 +23,7 @@ def is_online(device: Device, now: datetime) -> bool:
 
 def get_primary_metric(device: Device) -> Metric | None:
     """Return the metric that the device's card shows."""
-    candidates = [PREFERRED_METRICS.get(device.kind), *Metric]
+    candidates = [PREFERRED_METRICS.get(device.kind), *METRIC_DEFINITIONS]
     return next((metric for metric in candidates if metric in device.metrics), None)
 
 
@@ -31,7 +31,7 @@ def build_latest_readings(
     state: DeviceState, sensitive: bool, now: datetime
 ) -> list[LatestReadingOut]:
     readings = []
-    for metric in Metric:
+    for metric in METRIC_DEFINITIONS:
         if metric in state.latest_readings:
             value, unix_time = state.latest_readings[metric]
             at = datetime.fromtimestamp(unix_time, UTC)
