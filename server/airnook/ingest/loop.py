@@ -1,5 +1,6 @@
 """The ingest process: receive a batch, commit it, acknowledge it."""
 
+import gc
 import logging
 import signal
 import threading
@@ -89,6 +90,8 @@ class IngestLoop:
 def run_ingest(app: Flask) -> None:
     """Process batches until SIGINT or SIGTERM."""
     loop = IngestLoop(app)
+    # Keeps the imported modules out of every full garbage collection.
+    gc.freeze()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: loop.stop_event.set())
     while not loop.stop_event.is_set():
