@@ -5,9 +5,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary, ToastHost } from './src/components/common';
 import { Routes } from './src/routes';
+import { startRuntime } from './src/runtime';
 import { ServicesProvider, type Services } from './src/services';
 import { queryClient } from './src/store/queryClient';
-import { startRuntime } from './src/store/startRuntime';
 
 export default function App({ services }: { services: Services }) {
   // A layout effect applies the saved appearance before the first frame.

@@ -8,6 +8,7 @@ import {
   RESPONSE_WRITE_DELAY_MS,
   restoreQueries,
 } from '../../src/store/queryPersistence';
+import { HOUR_MS } from '../../src/utils/dates';
 import {
   advanceTime,
   buildDevice,
@@ -47,6 +48,16 @@ describe('with a cached home', () => {
     expect(
       screen.getByRole('button', { name: /^Bedroom.*12 µg/ }),
     ).toBeOnTheScreen();
+  });
+
+  test('a cold start does not present an old summary as live', async () => {
+    killApp();
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    server.state = 'silent';
+
+    await launchApp();
+
+    expect(screen.getByTestId('summary')).toHaveTextContent(/As of/);
   });
 
   test('a device opens offline although only Home was cached', async () => {

@@ -9,6 +9,7 @@ import {
 
 import App from '../../App';
 import { createFakeServices, type FakeServices } from '../../dev/standIns';
+import { stopRuntime } from '../../src/runtime';
 import { queryClient } from '../../src/store/queryClient';
 import { FakeServer } from './FakeServer';
 
@@ -29,6 +30,7 @@ beforeEach(() => {
 
 afterEach(() => {
   cleanup();
+  stopRuntime();
   queryClient.clear();
   focusManager.setFocused(undefined);
   jest.clearAllTimers();
@@ -58,6 +60,7 @@ export async function launchSignedInApp(): Promise<void> {
 /** Ends the app's process: only its storage remains. */
 export function killApp(): void {
   screen.unmount();
+  stopRuntime();
   queryClient.clear();
 }
 

@@ -8,7 +8,7 @@ import {
   markAllAlertsRead,
 } from '../networking/alerts';
 import { ALERT_PAGES_KEY } from '../store/deviceCache';
-import { queryClient } from '../store/queryClient';
+import { invalidateResources } from '../store/queryClient';
 import type { AlertType } from '../types/api';
 import { PAGING_OPTIONS } from './paging';
 
@@ -31,7 +31,7 @@ export function useUnreadAlertCount(): number {
 }
 
 function refetchAlerts(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['alerts'] });
+  return invalidateResources('alerts');
 }
 
 /** A failure is silent: the alert stays visibly unread. */

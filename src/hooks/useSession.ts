@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { ApiError } from '../networking/ApiError';
 import {
   logIn,
   logOut,
@@ -12,7 +11,6 @@ import { getRequestTarget } from '../networking/client';
 import { queryClient } from '../store/queryClient';
 import { endSession, setSessionToken } from '../store/sessionStore';
 import type { Schemas } from '../types/api';
-import { getPhoneTimeZone } from '../utils/timeZone';
 import { userQuery } from './useUser';
 
 function startSession({ token, user }: Schemas['SignInOut']): void {
@@ -31,21 +29,9 @@ export function useSignIn() {
   return useMutation({ mutationFn: logIn, onSuccess: startSession });
 }
 
-async function signUpInPhoneTimeZone(body: Schemas['SignupIn']) {
-  try {
-    return await signUp({ ...body, timeZone: getPhoneTimeZone() });
-  } catch (error) {
-    // The phone may report a zone that the server's database lacks.
-    if (error instanceof ApiError && 'timeZone' in error.fieldErrors) {
-      return signUp(body);
-    }
-    throw error;
-  }
-}
-
 export function useSignUp() {
   return useMutation({
-    mutationFn: signUpInPhoneTimeZone,
+    mutationFn: signUp,
     onSuccess: startSession,
   });
 }

@@ -1,12 +1,15 @@
 import type { Schemas } from '../types/api';
 import { callApi, type RequestTarget } from './client';
+import { sendWithPhoneTimeZone } from './sendWithPhoneTimeZone';
 
 export function logIn(body: Schemas['LoginIn']) {
   return callApi(api => api.POST('/auth/login', { body }));
 }
 
 export function signUp(body: Schemas['SignupIn']) {
-  return callApi(api => api.POST('/auth/signup', { body }));
+  return sendWithPhoneTimeZone(timeZone =>
+    callApi(api => api.POST('/auth/signup', { body: { ...body, timeZone } })),
+  );
 }
 
 export function logOut(target: RequestTarget) {

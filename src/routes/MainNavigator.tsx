@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { usePrefetchQuery } from '@tanstack/react-query';
 
-import { usePushNotifications } from '../hooks/usePushNotifications';
-import { useServerConnection } from '../hooks/useServerConnection';
+import { metricsQuery } from '../hooks/useMetrics';
 import { AccountSecurityScreen } from '../screens/main/AccountSecurity';
 import { ActivityScreen } from '../screens/main/Activity';
 import { AddDeviceScreen } from '../screens/main/AddDevice';
@@ -26,8 +26,8 @@ import type { MainStackParams } from './types';
 const Stack = createNativeStackNavigator<MainStackParams>();
 
 export function MainNavigator() {
-  usePushNotifications();
-  useServerConnection();
+  // The gauge needs the band limits, also when it first opens offline.
+  usePrefetchQuery(metricsQuery);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '../networking/ApiError';
 import type { Resource } from '../types/api';
@@ -27,12 +27,22 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetches `resources` and the home overview, which includes most of them. */
-export async function invalidateResources(
-  ...resources: Resource[]
-): Promise<void> {
+/**
+ * Refetches `resources` and the home overview, which includes most of them.
+ * Resolves early if the app goes offline, which pauses the refetches.
+ */
+export function invalidateResources(...resources: Resource[]): Promise<void> {
   const names: unknown[] = [...resources, 'overview'];
-  await queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => names.includes(queryKey[0]),
+  return new Promise(resolve => {
+    const unsubscribe = onlineManager.subscribe(finish);
+    function finish(): void {
+      unsubscribe();
+      resolve();
+    }
+    queryClient
+      .invalidateQueries({
+        predicate: ({ queryKey }) => names.includes(queryKey[0]),
+      })
+      .then(finish);
   });
 }

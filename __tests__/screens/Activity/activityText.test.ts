@@ -1,8 +1,6 @@
-import {
-  describeCommand,
-  describeSender,
-} from '../../../src/screens/main/Activity/activityText';
+import { describeSender } from '../../../src/screens/main/Activity/activityText';
 import type { Activity } from '../../../src/types/api';
+import { describeCommand } from '../../../src/utils/commands';
 
 const ACTIVITY: Activity = {
   id: 'command-1',

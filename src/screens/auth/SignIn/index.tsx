@@ -42,7 +42,7 @@ export function SignInScreen({ navigation }: AuthStackProps<'SignIn'>) {
 
   return (
     <Screen showsOfflineBanner={false} contentStyle={styles.content}>
-      <Stack grow justify="center" gap="xs">
+      <Stack justify="center" gap="xs" style={styles.form}>
         <Stack align="center" gap="xs" style={styles.brand}>
           <Logo />
           <Typography role="heading" variant="hero" style={styles.name}>
@@ -123,6 +123,7 @@ export function SignInScreen({ navigation }: AuthStackProps<'SignIn'>) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl },
+  form: { flexGrow: 1 },
   brand: { paddingBottom: spacing.xl },
   name: { marginTop: spacing.md },
   link: {

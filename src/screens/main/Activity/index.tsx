@@ -14,8 +14,9 @@ import { useDevice } from '../../../hooks/useDevices';
 import type { MainStackProps } from '../../../routes/types';
 import type { Tone } from '../../../theme';
 import type { Activity } from '../../../types/api';
+import { describeCommand } from '../../../utils/commands';
 import { formatTime } from '../../../utils/dates';
-import { describeCommand, describeSender } from './activityText';
+import { describeSender } from './activityText';
 
 const RESULTS: Record<Activity['status'], { label: string; tone: Tone }> = {
   pending: { label: 'Waiting', tone: 'info' },

@@ -19,6 +19,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useMetrics } from '../../../hooks/useMetrics';
 import { useTemperatureUnit } from '../../../hooks/useUser';
 import type { MainStackProps } from '../../../routes/types';
+import { combineQueries } from '../../../utils/combineQueries';
 import { LimitCard } from './LimitCard';
 import {
   createLimits,
@@ -100,19 +101,18 @@ export function AlarmLimitsScreen({
   route,
 }: MainStackProps<'AlarmLimits'>) {
   const { deviceId } = route.params;
-  const rulesQuery = useAlarmRules(deviceId);
-  const metricsQuery = useMetrics();
+  const query = combineQueries({
+    rules: useAlarmRules(deviceId),
+    metrics: useMetrics(),
+  });
 
-  if (rulesQuery.data && metricsQuery.data) {
-    const limits = createLimits(rulesQuery.data, metricsQuery.data);
+  if (query.data) {
+    const limits = createLimits(query.data.rules, query.data.metrics);
     return <LimitsForm deviceId={deviceId} limits={limits} />;
   }
   return (
     <Screen title={TITLE} onBack={navigation.goBack}>
-      <QueryContent<unknown>
-        query={rulesQuery.data ? metricsQuery : rulesQuery}
-        skeleton={<SkeletonList height={160} />}
-      >
+      <QueryContent query={query} skeleton={<SkeletonList height={160} />}>
         {() => null}
       </QueryContent>
     </Screen>

@@ -1,7 +1,8 @@
 import type { Tone } from '../../../theme';
 import type { Alert, AlertType, TemperatureUnit } from '../../../types/api';
 import type { IconName } from '../../../types/icons';
-import { formatDuration } from '../../../utils/dates';
+import { formatDuration, MINUTE_MS } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/formatText';
 import { formatMeasurement, formatMetricValue } from '../../../utils/metrics';
 
 interface AlertTypePresentation {
@@ -93,12 +94,17 @@ export function getAlertBadge(alert: Alert, now: number): AlertBadge | null {
     return clearedAt ? { label: 'Replaced', tone: 'good' } : null;
   }
 
-  const endTime = clearedAt ? Date.parse(clearedAt) : now;
-  const duration = formatDuration(endTime - Date.parse(createdAt));
   if (type === 'offline') {
     return clearedAt ? { label: 'Back online', tone: 'good' } : null;
   }
+
+  const endTime = clearedAt ? Date.parse(clearedAt) : now;
+  const durationMs = endTime - Date.parse(createdAt);
+  const duration = durationMs >= MINUTE_MS && formatDuration(durationMs);
   return clearedAt
-    ? { label: `Cleared after ${duration}`, tone: 'good' }
-    : { label: `Active · ${duration}`, tone: ALERT_TYPES[type].tone };
+    ? {
+        label: duration ? `Cleared after ${duration}` : 'Cleared',
+        tone: 'good',
+      }
+    : { label: joinDetails('Active', duration), tone: ALERT_TYPES[type].tone };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button, showToast } from '../../../components/common';
 import { useDeviceCommands } from '../../../hooks/useDeviceCommands';
 import { useOverviewPart } from '../../../hooks/useOverview';
+import { createStyleHook, spacing } from '../../../theme';
 import type { Advice, Device } from '../../../types/api';
 import { DEVICE_KINDS } from '../../../utils/deviceKinds';
 
@@ -15,6 +16,7 @@ function ActionButton({
   device: Device;
   action: AdviceAction;
 }) {
+  const styles = useStyles();
   const { sendSequence, isDisabled } = useDeviceCommands(device);
   const [isRunning, setIsRunning] = useState(false);
 
@@ -37,6 +39,7 @@ function ActionButton({
       loading={isRunning}
       disabled={isDisabled}
       onPress={runAction}
+      style={styles.button}
     />
   );
 }
@@ -54,3 +57,8 @@ export function AdviceButton({
   );
   return device ? <ActionButton device={device} action={action} /> : null;
 }
+
+const useStyles = createStyleHook(({ colors }) => ({
+  // The hero's text colour: the emerald accent clashes with amber and red.
+  button: { marginVertical: spacing.sm, backgroundColor: colors.text },
+}));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Card,
@@ -29,6 +29,9 @@ import {
 } from '../../../utils/metrics';
 import { getPrimaryReading, isReadingCurrent } from '../../../utils/readings';
 import { describeDeviceState, describeReadingLevel } from './deviceCardText';
+
+// Below this window width, divided by the font scale, the mode would wrap.
+const MIN_WIDTH_FOR_MODE = 385;
 
 function PowerButton({ device }: { device: Device }) {
   const { sendCommand, pending, isDisabled } = useDeviceCommands(device);
@@ -94,6 +97,7 @@ export const DeviceCard = memo(function DeviceCardContent({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const temperatureUnit = useTemperatureUnit();
+  const { width, fontScale } = useWindowDimensions();
   const selectDevice = useCallback(
     ({ devices, sparklines }: Overview) => ({
       device: devices.find(({ id }) => id === deviceId),
@@ -108,7 +112,10 @@ export const DeviceCard = memo(function DeviceCardContent({
   }
 
   const reading = getPrimaryReading(device);
-  const state = describeDeviceState(device);
+  const state = describeDeviceState(
+    device,
+    width / fontScale >= MIN_WIDTH_FOR_MODE,
+  );
   const tone = device.online && isOnline ? 'good' : 'neutral';
   const spokenParts = [device.name, state];
   if (reading) {

@@ -12,6 +12,7 @@ import {
 } from '../../../components/common';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import {
+  useIsOverviewRecent,
   useOverviewPart,
   useOverviewUpdateTime,
 } from '../../../hooks/useOverview';
@@ -85,6 +86,7 @@ function CategoryTiles({ categories, isCurrent, inline }: CategoryTilesProps) {
 
 export function SummaryCard({ homeId }: { homeId: string }) {
   const isOnline = useIsOnline();
+  const isCurrent = useIsOverviewRecent(homeId) && isOnline;
   const summary = useOverviewPart(homeId, selectSummary);
   if (!summary) {
     return null;
@@ -93,14 +95,14 @@ export function SummaryCard({ homeId }: { homeId: string }) {
   const { pollutants, climate } = splitCategories(summary.categories);
 
   return (
-    <HeroCard testID="summary" variant={(isOnline && level) || 'neutral'}>
+    <HeroCard testID="summary" variant={(isCurrent && level) || 'neutral'}>
       <Stack gap="none">
         <Row justify="space-between">
           <Typography variant="overline" color="secondary">
             Indoor air
           </Typography>
-          {!isOnline && <CacheTime homeId={homeId} />}
-          {isOnline && level && <StatusLabel label="Live" tone={level} />}
+          {!isCurrent && <CacheTime homeId={homeId} />}
+          {isCurrent && level && <StatusLabel label="Live" tone={level} />}
         </Row>
         <Typography role="heading" variant={level ? 'hero' : 'title'}>
           {level ? LEVEL_LABELS[level] : 'No recent data'}
@@ -108,6 +110,9 @@ export function SummaryCard({ homeId }: { homeId: string }) {
         <Stack gap="xs" style={styles.sentences}>
           {advice && (
             <Sentence icon={ADVICE_ICONS[advice.kind]} text={advice.message} />
+          )}
+          {advice?.action && (
+            <AdviceButton homeId={homeId} action={advice.action} />
           )}
           {offlineDeviceNames.length > 0 && (
             <Sentence
@@ -123,13 +128,10 @@ export function SummaryCard({ homeId }: { homeId: string }) {
           )}
         </Stack>
       </Stack>
-      {advice?.action && (
-        <AdviceButton homeId={homeId} action={advice.action} />
-      )}
       {level && (
         <Stack gap="sm">
-          <CategoryTiles categories={pollutants} isCurrent={isOnline} />
-          <CategoryTiles categories={climate} isCurrent={isOnline} inline />
+          <CategoryTiles categories={pollutants} isCurrent={isCurrent} />
+          <CategoryTiles categories={climate} isCurrent={isCurrent} inline />
         </Stack>
       )}
     </HeroCard>

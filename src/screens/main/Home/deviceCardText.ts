@@ -4,14 +4,17 @@ import { joinDetails } from '../../../utils/formatText';
 import { LEVEL_LABELS, METRICS } from '../../../utils/metrics';
 
 /** "Online · On · Auto". An offline device's last known state is omitted. */
-export function describeDeviceState({ online, power, mode }: Device): string {
+export function describeDeviceState(
+  { online, power, mode }: Device,
+  showsMode = true,
+): string {
   if (!online) {
     return 'Offline';
   }
   return joinDetails(
     'Online',
     power !== null && (power ? 'On' : 'Off'),
-    power !== false && mode !== null && DEVICE_MODES[mode].label,
+    showsMode && power !== false && mode !== null && DEVICE_MODES[mode].label,
   );
 }
 

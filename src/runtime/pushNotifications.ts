@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import {
   acknowledgeNotification,
   registerPushToken,
@@ -8,12 +6,11 @@ import {
   subscribeToSocketEvent,
   subscribeToSocketState,
 } from '../networking/socket';
-import {
-  useServices,
-  type PushGateway,
-  type PushNotification,
-  type Subscribe,
-  type Unsubscribe,
+import type {
+  PushGateway,
+  PushNotification,
+  Subscribe,
+  Unsubscribe,
 } from '../services';
 
 /** The server resends a notification on each connection until it is acknowledged. */
@@ -39,12 +36,11 @@ function keepTokenRegistered(pushGateway: PushGateway): Unsubscribe {
 }
 
 /** Registers this phone, and displays and acknowledges its notifications. */
-export function usePushNotifications(): void {
-  const { pushGateway } = useServices();
-
-  useEffect(() => keepTokenRegistered(pushGateway), [pushGateway]);
-  useEffect(
-    () => pushGateway.startReceiving(subscribeToNewNotifications),
-    [pushGateway],
-  );
+export function startPushNotifications(pushGateway: PushGateway): Unsubscribe {
+  const stopRegistering = keepTokenRegistered(pushGateway);
+  const stopReceiving = pushGateway.startReceiving(subscribeToNewNotifications);
+  return () => {
+    stopRegistering();
+    stopReceiving();
+  };
 }

@@ -1,8 +1,8 @@
 import type { Services, Unsubscribe } from '../services';
-import { queryClient } from './queryClient';
-import { removePersistedQueries } from './queryPersistence';
-import { useSessionStore } from './sessionStore';
-import { updateSettings } from './settingsStore';
+import { queryClient } from '../store/queryClient';
+import { removePersistedQueries } from '../store/queryPersistence';
+import { useSessionStore } from '../store/sessionStore';
+import { updateSettings } from '../store/settingsStore';
 
 /**
  * Restores the session from the keychain and keeps the keychain current. When
@@ -20,7 +20,6 @@ export function connectSessionStorage({
   }
 
   useSessionStore.setState({
-    ...useSessionStore.getInitialState(),
     defaultServerUrl: serverConfiguration.defaultUrl,
   });
 

@@ -11,11 +11,11 @@ import {
   findCachedDevice,
   removeDevice,
   updateCachedDevice,
-} from './deviceCache';
-import { invalidateResources, queryClient } from './queryClient';
+} from '../store/deviceCache';
+import { invalidateResources, queryClient } from '../store/queryClient';
 
 /** A burst of events within this time causes one refetch. */
-export const REFETCH_DELAY_MS = 250;
+const REFETCH_DELAY_MS = 250;
 
 /** The parts of a status from which the server derives the summary and advice. */
 function getSummaryInputs(status: DeviceStatus): string {
@@ -79,9 +79,9 @@ export function startLiveUpdates(): Unsubscribe {
     subscribeToSocketEvent('command', ({ deviceId }) =>
       queryClient.invalidateQueries({ queryKey: ['activity', deviceId] }),
     ),
-    // After a refusal, the refetch gets the 401 if the session was revoked.
+    // Events are lost while the socket is down.
     subscribeToSocketState(state => {
-      if (state !== 'lost') {
+      if (state === 'connected') {
         queryClient.invalidateQueries();
       }
     }),
