@@ -19,6 +19,8 @@ from airnook.metrics.levels import STANDARD_BANDS, Level
 from airnook.weather.outlook import describe_time_until, is_air_clean
 
 POLLUTANTS = {Metric.PM25, Metric.CO2, Metric.TVOC}
+OPEN_WINDOW_SENTENCE = "The air outside is clean, so open a window."
+CLOSE_WINDOW_SENTENCE = "It's higher outside, so keep the windows closed."
 # Room names that take no article: "Sam's room", "Bedroom 2", "My office".
 ARTICLE_FREE_ROOM_PATTERN = re.compile(r"^(the|my|our) |['\u2019]|\d", re.IGNORECASE)
 
@@ -66,7 +68,7 @@ def build_advice(
 def advise_on_pm25(problem: Problem) -> AdviceOut:
     finding = f"PM2.5 is high {problem.location}."
     is_higher_outdoors = (problem.outdoor.pm25 or 0) > problem.reading.value
-    window_sentences = ["It's higher outside, so keep the windows closed."] * is_higher_outdoors
+    window_sentences = [CLOSE_WINDOW_SENTENCE] if is_higher_outdoors else []
     purifiers = problem.list_room_devices(DeviceKind.PURIFIER)
 
     if action := next(filter(None, map(build_purifier_action, purifiers)), None):
@@ -77,8 +79,7 @@ def advise_on_pm25(problem: Problem) -> AdviceOut:
     if any(purifier.power for purifier in purifiers):
         return build_advice(AdviceKind.PURIFIER, finding, "Leave the purifier running.")
     if is_air_clean(problem.outdoor):
-        remedy = "The air outside is clean, so open a window."
-        return build_advice(AdviceKind.OPEN_WINDOW, finding, remedy)
+        return build_advice(AdviceKind.OPEN_WINDOW, finding, OPEN_WINDOW_SENTENCE)
     remedy = "Look for a source, such as cooking, candles or smoke."
     return build_advice(AdviceKind.FIND_SOURCE, finding, remedy)
 
@@ -90,7 +91,7 @@ def advise_on_gas(problem: Problem) -> AdviceOut:
     if problem.outdoor.aqi is None:
         remedy = "Air the room for a few minutes."
     elif is_air_clean(problem.outdoor):
-        remedy = "The air outside is clean, so open a window."
+        remedy = OPEN_WINDOW_SENTENCE
     elif next_clean_hour:
         delay = describe_time_until(next_clean_hour.at, problem.now)
         remedy = f"Air the room briefly, or {delay}, when the air outside should be cleaner."

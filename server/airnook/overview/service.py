@@ -10,7 +10,8 @@ from airnook.gateways.weather_source import ForecastHour
 from airnook.groups.service import list_groups
 from airnook.homes.models import Home
 from airnook.homes.service import serialize_home
-from airnook.metrics.levels import STANDARD_BANDS, get_worst_level
+from airnook.metrics.definitions import Metric
+from airnook.metrics.levels import STANDARD_BANDS, Level, get_worst_level
 from airnook.overview.schemas import CategoryLevelOut, OverviewOut, SummaryOut
 from airnook.readings.sparklines import get_sparklines
 from airnook.scenarios.serialization import list_scenarios
@@ -23,17 +24,15 @@ from airnook.weather.service import find_forecast
 def build_summary(
     devices: Sequence[DeviceOut], outdoor_hours: Sequence[ForecastHour], now: datetime
 ) -> SummaryOut:
-    readings = [reading for _, reading in list_rated_readings(devices)]
-    measured_metrics = {reading.metric for reading in readings}.union(
-        *(device.metrics for device in devices)
-    )
+    levels_by_metric: dict[Metric, set[Level | None]] = {
+        metric: set() for device in devices for metric in device.metrics
+    }
+    for _, reading in list_rated_readings(devices):
+        levels_by_metric.setdefault(reading.metric, set()).add(reading.level)
     categories = [
-        CategoryLevelOut(
-            metric=metric,
-            level=get_worst_level({item.level for item in readings if item.metric is metric}),
-        )
+        CategoryLevelOut(metric=metric, level=get_worst_level(levels_by_metric[metric]))
         for metric in STANDARD_BANDS
-        if metric in measured_metrics
+        if metric in levels_by_metric
     ]
     return SummaryOut(
         level=get_worst_level(category.level for category in categories),

@@ -1,5 +1,7 @@
 """Recomputes the rollups of stale hours, outside the ingest transaction."""
 
+import math
+import time
 from collections.abc import Sequence
 from datetime import datetime
 
@@ -54,9 +56,10 @@ def write_rollups(hours: Sequence[SeriesInterval]) -> None:
         db.session.execute(UPSERT_ROLLUP, rows)
 
 
-def refresh_rollups(now: datetime) -> None:
-    """Recompute and commit every stale hour that has ended by `now`."""
-    while hours := claim_stale_hours(now):
+def refresh_rollups(now: datetime, time_limit_seconds: float = math.inf) -> None:
+    """Recompute and commit the stale hours that have ended by `now`, oldest first."""
+    deadline = time.monotonic() + time_limit_seconds
+    while time.monotonic() < deadline and (hours := claim_stale_hours(now)):
         write_rollups(hours)
         commit_transaction()
     commit_transaction()

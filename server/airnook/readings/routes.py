@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -19,7 +20,7 @@ from airnook.readings.statistics import calculate_statistics
 
 blueprint = APIBlueprint("readings", __name__)
 
-CSV_CONTENT = {"text/csv": {"schema": {"type": "string"}}}
+CSV_CONTENT: dict[str, dict[str, Any]] = {"text/csv": {"schema": {"type": "string"}}}
 
 
 @blueprint.get("/devices/<uuid:device_id>/readings")

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Mapping
 from datetime import UTC, datetime
+from typing import Any
 
 import msgspec
 import sqlalchemy as sa
@@ -17,6 +18,12 @@ from airnook.readings.summaries import MAX_HOLD_SECONDS
 SeriesReport = tuple[int, datetime, Mapping[Metric, float]]
 
 COLUMN_NAMES = [column.name for column in VALUE_COLUMNS.values()]
+FILL_MISSING_VALUES_SQL = ", ".join(
+    f"{name} = coalesce(readings.{name}, excluded.{name})" for name in COLUMN_NAMES
+)
+HAS_NEW_VALUE_SQL = " OR ".join(
+    f"(readings.{name} IS NULL AND excluded.{name} IS NOT NULL)" for name in COLUMN_NAMES
+)
 
 # Rows arrive as one JSON array, which costs far less to encode than bound parameters. On a
 # conflict, only the metrics that the stored row lacks are filled in.
@@ -31,16 +38,15 @@ INSERT_READINGS = sa.text(f"""
             series_id integer, at timestamptz,
             {", ".join(f'"{metric}" float8' for metric in VALUE_COLUMNS)}
         )
-        ON CONFLICT (series_id, at) DO UPDATE
-        SET {", ".join(f"{name} = coalesce(readings.{name}, excluded.{name})" for name in COLUMN_NAMES)}
-        WHERE {" OR ".join(f"(readings.{name} IS NULL AND excluded.{name} IS NOT NULL)" for name in COLUMN_NAMES)}
+        ON CONFLICT (series_id, at) DO UPDATE SET {FILL_MISSING_VALUES_SQL}
+        WHERE {HAS_NEW_VALUE_SQL}
         RETURNING series_id, at
     )
     INSERT INTO stale_hours (series_id, hour)
     SELECT DISTINCT series_id, date_trunc('hour', moment)
     FROM written, LATERAL (VALUES (at), (at + interval '{MAX_HOLD_SECONDS} s')) AS hold (moment)
     ON CONFLICT (series_id, hour) DO UPDATE SET hour = excluded.hour WHERE false
-""")  # noqa: E501
+""")
 
 
 def store_readings(reports: Iterable[SeriesReport], now: datetime) -> None:
@@ -49,12 +55,12 @@ def store_readings(reports: Iterable[SeriesReport], now: datetime) -> None:
     The first value for a series, metric and time wins. The caller has locked the devices.
     """
     retention_start = get_retention_start(now)
-    rows: dict[tuple[int, datetime], dict[str, object]] = {}
+    rows: dict[tuple[int, datetime], dict[Any, object]] = {}
     for series_id, report_time, values in reports:
         if values and report_time >= retention_start:
             at = report_time.astimezone(UTC)
             earlier_row = rows.get((series_id, at), {"series_id": series_id, "at": at})
-            rows[series_id, at] = {**values, **earlier_row}  # type: ignore[dict-item]
+            rows[series_id, at] = {**values, **earlier_row}
     if rows:
         create_partitions({at.date(): at for _, at in rows}.values())
         encoded_rows = msgspec.json.encode(list(rows.values())).decode()

@@ -3,10 +3,13 @@ from airnook.jobs import register_periodic_job
 from airnook.readings.partitions import drop_expired_partitions
 from airnook.readings.rollups import refresh_rollups
 
+ROLLUP_INTERVAL_SECONDS = 60
 
-@register_periodic_job(seconds=60)
+
+@register_periodic_job(seconds=ROLLUP_INTERVAL_SECONDS)
 def refresh_hourly_rollups() -> None:
-    refresh_rollups(get_current_time())
+    # With a backlog, overlapping runs would occupy every worker and delay notifications.
+    refresh_rollups(get_current_time(), time_limit_seconds=ROLLUP_INTERVAL_SECONDS)
 
 
 @register_periodic_job(seconds=3600)

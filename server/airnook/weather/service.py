@@ -12,12 +12,13 @@ from airnook.api.errors import ApiError
 from airnook.context import get_gateways
 from airnook.database import db
 from airnook.gateways.weather_source import WeatherSource, WeatherSourceError
+from airnook.homes.access import select_household_ids
 from airnook.homes.models import Home
 from airnook.jobs import enqueue_job
 from airnook.realtime.events import Resource, queue_user_changes
 from airnook.weather.cells import Cell, get_home_cell, list_cell_homes, list_home_cells
 from airnook.weather.models import Forecast
-from airnook.weather.warnings import end_warning_after_move, evaluate_warning, list_household
+from airnook.weather.warnings import end_warning_after_move, evaluate_warning
 
 logger = logging.getLogger(__name__)
 
@@ -122,4 +123,4 @@ def refresh_forecast(source: WeatherSource, cell: Cell, now: datetime) -> None:
     ).one()
     for home in list_cell_homes(cell):
         evaluate_warning(home, forecast, now)
-        queue_user_changes([user.id for user in list_household(home)], Resource.WEATHER)
+        queue_user_changes(db.session.scalars(select_household_ids(home)).all(), Resource.WEATHER)

@@ -1,6 +1,5 @@
 """Warns a household once for each episode of unhealthy outdoor air."""
 
-from collections.abc import Sequence
 from datetime import datetime
 
 import sqlalchemy as sa
@@ -10,9 +9,8 @@ from airnook.accounts.models import User
 from airnook.alerts.models import AlertType
 from airnook.alerts.service import AlertDraft, clear_alerts, create_alerts
 from airnook.database import db
-from airnook.devices.access import DEVICE_ACCESS
-from airnook.devices.models import Device
 from airnook.gateways.weather_source import ForecastHour
+from airnook.homes.access import select_household_ids
 from airnook.homes.models import Home
 from airnook.weather.cells import Cell
 from airnook.weather.classification import MAX_MODERATE_AQI
@@ -20,17 +18,6 @@ from airnook.weather.models import Forecast, OutdoorWarning
 from airnook.weather.outlook import describe_time_until, get_reliable_hours
 
 LOOKAHEAD_HOUR_COUNT = 6
-
-
-def list_household(home: Home) -> Sequence[User]:
-    """Return the owner of `home` and the members of its devices."""
-    user_ids = sa.union(
-        sa.select(sa.literal(home.owner_id)),
-        sa.select(DEVICE_ACCESS.c.user_id)
-        .join(Device, Device.id == DEVICE_ACCESS.c.device_id)
-        .where(Device.home_id == home.id),
-    )
-    return db.session.scalars(sa.select(User).where(User.id.in_(user_ids))).all()
 
 
 def build_warning(home: Home, unhealthy_hour: ForecastHour, now: datetime) -> AlertDraft:
@@ -53,7 +40,8 @@ def start_warning(home: Home, cell: Cell, unhealthy_hour: ForecastHour, now: dat
     )
     if is_new_episode:
         draft = build_warning(home, unhealthy_hour, now)
-        create_alerts([(draft, user) for user in list_household(home)], now)
+        users = db.session.scalars(sa.select(User).where(User.id.in_(select_household_ids(home))))
+        create_alerts([(draft, user) for user in users], now)
 
 
 def end_warning(home: Home, now: datetime) -> None:

@@ -8,6 +8,7 @@ from airnook.clock import get_current_time
 from airnook.database import db
 from airnook.metrics.definitions import Metric
 from airnook.readings.models import readings, stale_hours
+from airnook.readings.rollups import refresh_rollups
 from airnook.readings.storage import store_readings
 from tests.support.readings import (
     build_points,
@@ -87,6 +88,14 @@ def test_the_open_hour_is_not_rolled_up(device, run_job):
     run_job("refresh_hourly_rollups")
 
     assert db.session.scalars(sa.select(stale_hours.c.hour)).all() == [get_current_time()]
+
+
+def test_a_run_that_reaches_its_time_limit_leaves_the_remaining_hours_marked(device):
+    store_points(device, [(get_time_ago(minutes=30), 1)])
+
+    refresh_rollups(get_current_time(), time_limit_seconds=0)
+
+    assert db.session.scalars(sa.select(stale_hours.c.hour)).all() == [get_time_ago(hours=1)]
 
 
 def test_a_reading_committed_after_a_concurrent_rollup_is_counted(owner, device, run_job):
