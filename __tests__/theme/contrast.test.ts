@@ -54,11 +54,14 @@ describe.each([
   describe.each(['background', 'card', 'inset'] as const)('on %s', name => {
     const surface = colors[name];
 
-    test.each(['text', 'secondaryText'] as const)('%s is legible', role => {
-      expect(calculateContrast(colors[role], surface)).toBeGreaterThanOrEqual(
-        MIN_TEXT_CONTRAST,
-      );
-    });
+    test.each(['text', 'secondaryText', 'placeholder'] as const)(
+      '%s is legible',
+      role => {
+        expect(calculateContrast(colors[role], surface)).toBeGreaterThanOrEqual(
+          MIN_TEXT_CONTRAST,
+        );
+      },
+    );
 
     test.each(Object.entries(tones))(
       '%s text is legible on its tint',

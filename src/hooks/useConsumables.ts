@@ -5,6 +5,7 @@ import {
   updateBuyUrl,
 } from '../networking/consumables';
 import { findCachedDevice, updateCachedDevice } from '../store/deviceCache';
+import { invalidateResources } from '../store/queryClient';
 import type { Consumable } from '../types/api';
 
 function updateCachedConsumable(updated: Consumable): void {
@@ -15,6 +16,8 @@ function updateCachedConsumable(updated: Consumable): void {
     );
     updateCachedDevice({ ...device, consumables });
   }
+  // Discards a response in flight, which may be older than `updated`.
+  invalidateResources('devices', 'alerts');
 }
 
 export function useMarkReplaced(consumableId: string) {

@@ -22,6 +22,7 @@ export interface Theme {
     inputOutline: string;
     text: string;
     secondaryText: string;
+    placeholder: string;
     accent: string;
     onAccent: string;
     danger: string;
@@ -69,6 +70,7 @@ export const lightTheme: Theme = {
     track: '#1118271A',
     text: '#111827',
     secondaryText: '#4B5563',
+    placeholder: '#666D7B',
     accent: '#10B981',
     scrim: '#0A0E1A80',
     sun: '#D97706',
@@ -101,6 +103,7 @@ export const darkTheme: Theme = {
     track: '#FFFFFF1A',
     text: '#FAFAFA',
     secondaryText: '#9CA3AF',
+    placeholder: '#8B93A1',
     accent: '#34D399',
     scrim: '#000000A6',
     sun: '#FBBF24',

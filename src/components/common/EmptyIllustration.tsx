@@ -13,7 +13,7 @@ import { Icon } from './Icon';
 export interface EmptyIllustrationProps {
   icon: IconName;
   tone?: Tone;
-  /** Up to three smaller icons on the outer ring, which they enlarge. */
+  /** Up to three smaller icons on the outer ring, which they enlarge if there is room. */
   orbitIcons?: readonly IconName[];
 }
 
@@ -29,8 +29,7 @@ export function EmptyIllustration({
   const styles = useStyles();
   const { tones } = useTheme();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const orbitSize = isShortWindow ? 150 : 216;
-  const size = orbitIcons.length > 0 ? orbitSize : 136;
+  const size = orbitIcons.length > 0 && !isShortWindow ? 216 : 136;
 
   return (
     <View style={[styles.illustration, { width: size, height: size }]}>

@@ -43,7 +43,7 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
   text: { maxWidth: 310 },

@@ -30,15 +30,18 @@ export function FieldFrame({
       )}
       {children}
       {error ? (
-        <Typography
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="poor"
-          style={styles.caption}
-        >
-          {error}
-        </Typography>
+        <View aria-live="polite">
+          {' '}
+          <Typography
+            role="alert"
+
+            variant="caption"
+            color="poor"
+            style={styles.caption}
+          >
+            {error}
+          </Typography>
+        </View>
       ) : null}
       {!error && hint ? (
         <Typography variant="caption" color="secondary" style={styles.caption}>

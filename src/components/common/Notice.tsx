@@ -31,6 +31,7 @@ export function Notice({ message, tone = 'poor', icon, action }: NoticeProps) {
   }
   return (
     <Row
+      aria-live="polite"
       gap="sm"
       align="flex-start"
       style={[styles.notice, { backgroundColor: tones[tone].tint }]}
@@ -39,7 +40,6 @@ export function Notice({ message, tone = 'poor', icon, action }: NoticeProps) {
       <Stack grow gap="sm" align="flex-start">
         <Typography
           role={tone === 'poor' ? 'alert' : undefined}
-          aria-live="polite"
           variant="label"
           color={tone}
           style={styles.message}

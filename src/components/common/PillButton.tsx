@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyleHook, radii, sizes, spacing } from '../../theme';
+import { createStyleHook, radii, sizes } from '../../theme';
 import type { IconName } from '../../types/icons';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -61,16 +61,17 @@ const useStyles = createStyleHook(({ colors }) => ({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
     minHeight: sizes.pill,
+    minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    gap: 6,
+    paddingHorizontal: 13,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
-  inset: { paddingHorizontal: spacing.md, backgroundColor: colors.inset },
+  inset: { backgroundColor: colors.inset },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

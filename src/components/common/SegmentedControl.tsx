@@ -1,5 +1,6 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import {
   createStyleHook,
   radii,
@@ -20,8 +21,6 @@ interface SegmentedControlProps<
   pendingValue?: Value | null;
 }
 
-// Below this window width, divided by the font scale, only the labels fit.
-const MIN_WIDTH_FOR_ICONS = 350;
 // Segments with labels up to this length have equal widths.
 const SHORT_LABEL_LENGTH = 4;
 
@@ -44,8 +43,7 @@ export function SegmentedControl<Value extends OptionValue>({
   disabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasRoomForIcons = !useIsNarrowWindow();
   const hasShortLabels = options.every(
     option => option.label.length <= SHORT_LABEL_LENGTH,
   );

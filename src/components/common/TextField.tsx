@@ -53,7 +53,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.secondaryText}
+          placeholderTextColor={colors.placeholder}
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...(secureTextEntry && {

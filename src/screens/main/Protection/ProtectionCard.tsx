@@ -16,6 +16,7 @@ import {
   Typography,
 } from '../../../components/common';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { sizes, spacing } from '../../../theme';
 import type { Device } from '../../../types/api';
@@ -47,7 +48,7 @@ export const ProtectionCard = memo(function ProtectionCardContent({
   return isFeatured ? (
     <HeroCard testID="protection-device" variant={isLive ? 'good' : 'neutral'}>
       {heading}
-      <Row justify="space-evenly" gap="none" style={styles.rings}>
+      <Row justify="space-around" gap="none" style={styles.rings}>
         {supplies.map(supply => (
           <ProgressRing key={supply.label} size="large" {...supply} />
         ))}
@@ -82,6 +83,10 @@ function DeviceHeading({
   );
   const wearing = describeWearing(device);
   const tone = isLive ? 'good' : 'neutral';
+  const isNarrow = useIsNarrowWindow();
+  const wearingBadge = wearing && (
+    <Badge label={wearing} tone={device.wearing ? tone : 'neutral'} />
+  );
 
   return (
     <Touchable
@@ -96,15 +101,14 @@ function DeviceHeading({
         tone={tone}
         size={sizes.touchTarget}
       />
-      <Row grow wrap gap="xs" justify="space-between">
-        <Stack gap="none" style={styles.name}>
-          <Typography variant="section">{device.name}</Typography>
+      <Stack grow gap="none">
+        <Typography variant="section">{device.name}</Typography>
+        <Row wrap gap="sm">
           <StatusLabel label={connection} tone={tone} />
-        </Stack>
-        {wearing && (
-          <Badge label={wearing} tone={device.wearing ? tone : 'neutral'} />
-        )}
-      </Row>
+          {isNarrow && wearingBadge}
+        </Row>
+      </Stack>
+      {!isNarrow && wearingBadge}
     </Touchable>
   );
 }
@@ -130,6 +134,5 @@ function SupplyBar(supply: Supply) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flexShrink: 1 },
   rings: { marginVertical: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { OptionSheet, PillButton } from '../../../components/common';
 import { useHomes } from '../../../hooks/useHomes';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { Device } from '../../../types/api';
 import { DEVICE_KINDS } from '../../../utils/deviceKinds';
 import { joinDetails } from '../../../utils/formatText';
@@ -15,6 +16,7 @@ interface DevicePickerProps {
 
 export function DevicePicker({ devices, device, onSelect }: DevicePickerProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrowWindow();
   const homes = useHomes().data ?? [];
   const options = devices.map(({ id, name, kind, room, homeId }) => ({
     value: id,
@@ -33,7 +35,7 @@ export function DevicePicker({ devices, device, onSelect }: DevicePickerProps) {
         inset
         aria-label={`Device: ${device.name}`}
         label={device.name}
-        icon={DEVICE_KINDS[device.kind].icon}
+        icon={isNarrow ? undefined : DEVICE_KINDS[device.kind].icon}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
         style={styles.pill}

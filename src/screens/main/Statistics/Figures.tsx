@@ -7,9 +7,12 @@ import type { Statistics } from '../../../types/statistics';
 import { formatTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/formatText';
 import { LEVEL_LABELS } from '../../../utils/metrics';
-import { formatPercent } from '../../../utils/numbers';
 import { MetricValue } from './MetricValue';
-import { describeMissingTime, getLevelShares } from './statisticsPresentation';
+import {
+  describeMissingTime,
+  formatLevelShares,
+  getLevelShares,
+} from './statisticsPresentation';
 
 const FIGURES = [
   { key: 'min', label: 'Min' },
@@ -55,15 +58,16 @@ function LevelShareCard({
   missingTime: string | null;
 }) {
   const { tones } = useTheme();
-  const formatShare = (level: Level) =>
-    `${LEVEL_LABELS[level]} ${formatPercent(shares[level])}`;
+  const shareTexts = formatLevelShares(shares);
+  const describeShare = (level: Level) =>
+    `${LEVEL_LABELS[level]} ${shareTexts[level]}`;
 
   return (
     <Card testID="level-shares">
       <Row accessible justify="space-between">
         <Typography variant="strong">Time in Good air</Typography>
         <Typography variant="reading" color="good">
-          {formatPercent(shares.good)}
+          {shareTexts.good}
         </Typography>
       </Row>
       <View style={styles.bar}>
@@ -79,7 +83,7 @@ function LevelShareCard({
       </View>
       <Row accessible wrap gap="xs" justify="space-between">
         <Typography variant="caption" color="secondary">
-          {joinDetails(formatShare('moderate'), formatShare('poor'))}
+          {joinDetails(describeShare('moderate'), describeShare('poor'))}
         </Typography>
         {missingTime && (
           <Typography variant="caption" color="secondary">

@@ -2,6 +2,7 @@ import type { Level, TemperatureUnit } from '../../../types/api';
 import type { Statistics, StatisticsRange } from '../../../types/statistics';
 import { formatDateTime, formatDuration } from '../../../utils/dates';
 import { formatMeasurement, METRICS } from '../../../utils/metrics';
+import { formatPercent } from '../../../utils/numbers';
 import { findPeakPoint } from './chartGeometry';
 
 const SPOKEN_RANGES: Record<StatisticsRange, string> = {
@@ -21,6 +22,27 @@ export function getLevelShares(
         moderate: statistics.moderatePercent ?? 0,
         poor: statistics.poorPercent ?? 0,
       };
+}
+
+/**
+ * Whole percentages that sum to 100. Good is rounded by itself, never up to
+ * 100, and the other two levels divide the remainder.
+ */
+export function formatLevelShares(
+  shares: Record<Level, number>,
+): Record<Level, string> {
+  const good = shares.good < 100 ? Math.min(Math.round(shares.good), 99) : 100;
+  const poorFraction = shares.poor / (shares.moderate + shares.poor || 1);
+  const poor = Math.round((100 - good) * poorFraction);
+  const formatShare = (level: Level, percent: number) =>
+    percent === 0 && shares[level] > 0
+      ? `<${formatPercent(1)}`
+      : formatPercent(percent);
+  return {
+    good: formatShare('good', good),
+    moderate: formatShare('moderate', 100 - good - poor),
+    poor: formatShare('poor', poor),
+  };
 }
 
 /** Null if less than a minute is missing. */

@@ -47,8 +47,9 @@ const TICK_FORMATS: Record<StatisticsRange, TickFormat> = {
 
 // A centred label closer than this to the right edge would leave the card.
 const EDGE_MARGIN = 14;
+const NOON_HOUR = 12;
 
-/** Ticks at whole local hours or days, counted back from the end of the range. */
+/** Ticks at whole local hours or at noon, counted back from the end of the range. */
 export function buildTimeTicks(
   { startsAt, endsAt }: Pick<Statistics, 'startsAt' | 'endsAt'>,
   range: StatisticsRange,
@@ -65,10 +66,9 @@ export function buildTimeTicks(
     ) ?? steps[steps.length - 1];
 
   const ticks: TimeTick[] = [];
-  let time = end.startOf('day');
-  if (unit === 'hour') {
-    time = time.hour(end.hour() - (end.hour() % step));
-  }
+  const lastHour =
+    unit === 'hour' ? end.hour() - (end.hour() % step) : NOON_HOUR;
+  let time = end.startOf('day').hour(lastHour);
   for (; time.isAfter(start); time = time.subtract(step, unit)) {
     ticks.unshift({
       x: time.diff(start) * widthPerMs,

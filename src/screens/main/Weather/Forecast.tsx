@@ -28,6 +28,7 @@ export function Forecast({ weather, timeZone, isStale }: ForecastProps) {
       <OutdoorAirCard
         weather={weather}
         currentAir={currentHour.air}
+        isStale={isStale}
         timeZone={timeZone}
         now={now}
       />

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Badge, Icon, Row, Typography } from '../../../components/common';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useTemperatureUnit } from '../../../hooks/useUser';
 import { sizes } from '../../../theme';
 import type { WeatherHour } from '../../../types/weather';
@@ -17,12 +18,11 @@ import {
 } from './weatherPresentation';
 
 const TIME_COLUMN_WIDTH = 68;
-// Below this window width, divided by the font scale, humidity is spoken only.
-const MIN_WIDTH_FOR_HUMIDITY = 350;
 
 export function HourRow({ hour, label }: { hour: WeatherHour; label: string }) {
   const unit = useTemperatureUnit();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const condition = presentCondition(hour);
 
   return (
@@ -43,7 +43,7 @@ export function HourRow({ hour, label }: { hour: WeatherHour; label: string }) {
       <Typography variant="strong" style={styles.temperature}>
         {formatTemperature(hour.temperature, unit)}
       </Typography>
-      {width / fontScale >= MIN_WIDTH_FOR_HUMIDITY && (
+      {!isNarrow && (
         <IconCaption icon="water-percent" text={formatPercent(hour.humidity)} />
       )}
       <Badge

@@ -20,6 +20,7 @@ import {
 interface OutdoorAirCardProps {
   weather: Weather;
   currentAir: OutdoorAir | null;
+  isStale: boolean;
   timeZone: string;
   now: number;
 }
@@ -33,6 +34,7 @@ const HOURS_PER_LABEL = 6;
 export function OutdoorAirCard({
   weather,
   currentAir,
+  isStale,
   timeZone,
   now,
 }: OutdoorAirCardProps) {
@@ -44,7 +46,10 @@ export function OutdoorAirCard({
           Outdoor air
         </Typography>
         {currentAir && (
-          <Badge label={formatAir(currentAir)} tone={currentAir.level} />
+          <Badge
+            label={formatAir(currentAir)}
+            tone={isStale ? 'neutral' : currentAir.level}
+          />
         )}
       </Row>
       <AqiBars weather={weather} timeZone={timeZone} now={now} />
@@ -64,7 +69,7 @@ function AqiBars({
   weather: { hours },
   timeZone,
   now,
-}: Omit<OutdoorAirCardProps, 'currentAir'>) {
+}: Omit<OutdoorAirCardProps, 'currentAir' | 'isStale'>) {
   const { colors, tones } = useTheme();
   const aqiValues = hours.flatMap(hour => hour.air?.aqi ?? []);
   if (aqiValues.length === 0) {
