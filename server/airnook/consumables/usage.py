@@ -18,10 +18,7 @@ from airnook.consumables.estimates import (
 from airnook.consumables.models import Consumable
 from airnook.database import db
 from airnook.devices.models import Device, DeviceState
-from airnook.metrics.definitions import Range
 from airnook.realtime.events import Resource, ResourcesChangedOut, queue_device_events
-
-VALID_COUNTER_RANGE = Range(0, 1_000_000)
 
 # A report's time, and its usage counters by consumable type.
 CounterReport = tuple[datetime, Mapping[str, float]]
@@ -53,9 +50,8 @@ def apply_counters(counters: Mapping[UUID, Sequence[CounterReport]], now: dateti
     for consumable in consumables:
         previous_percent = round(get_remaining_percent(consumable))
         for at, hours_by_type in counters[consumable.device_id]:
-            counter_hours = hours_by_type.get(consumable.type)
-            if counter_hours is not None and counter_hours in VALID_COUNTER_RANGE:
-                apply_counter(consumable, counter_hours, at)
+            if consumable.type in hours_by_type:
+                apply_counter(consumable, hours_by_type[consumable.type], at)
         if round(get_remaining_percent(consumable)) != previous_percent:
             changed_device_ids.add(consumable.device_id)
     queue_consumable_changes(changed_device_ids | send_due_warnings(consumables, now))

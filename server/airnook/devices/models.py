@@ -49,6 +49,8 @@ class DeviceState(Base):
     running_hours: Mapped[float] = mapped_column(default=0)
     # Metric name to [value, Unix time in seconds]. JSONB would be converted with every report.
     latest_readings: Mapped[dict[str, list[float]]] = mapped_column(sa.JSON, default=dict)
+    # The last reported usage counters, so that a report that repeats them touches no consumable.
+    usage_counters: Mapped[dict[str, float]] = mapped_column(sa.JSON, default=dict)
     offline_alerted: Mapped[bool] = mapped_column(default=False)
     # The ingest partition that stored the last report.
     partition_index: Mapped[int] = mapped_column(sa.SmallInteger, default=0)

@@ -33,6 +33,7 @@ class StateRecord(Struct, gc=False):
     running_since: datetime | None
     running_hours: float
     latest_readings: dict[Metric, tuple[float, float]]
+    usage_counters: dict[str, float]
     offline_alerted: bool
     partition_index: int
 

@@ -10,14 +10,18 @@ import sqlalchemy as sa
 from airnook.alarms.service import synchronize_rules
 from airnook.bulk import match_any
 from airnook.consumables.service import synchronize_consumables
-from airnook.consumables.usage import VALID_COUNTER_RANGE
 from airnook.database import db
 from airnook.devices.locking import select_for_lock
 from airnook.devices.models import Device, DeviceRegistration
 from airnook.devices.serials import normalize_serial
 from airnook.gateways.device_cloud import DeviceDescription, DeviceMessage, DeviceReport
 from airnook.ingest.reports import store_reports
-from airnook.ingest.validation import get_report_time, get_valid_readings, is_valid_description
+from airnook.ingest.validation import (
+    get_report_time,
+    get_valid_counters,
+    get_valid_readings,
+    is_valid_description,
+)
 from airnook.realtime.events import Resource, queue_device_changes
 from airnook.throttled_logging import log_throttled
 
@@ -58,6 +62,14 @@ def is_own_message(registration: DeviceRegistration, message: DeviceMessage) -> 
     return False
 
 
+def is_changed_description(
+    registration: DeviceRegistration, description: DeviceDescription
+) -> bool:
+    return is_own_message(registration, description) and description != get_description(
+        registration
+    )
+
+
 def apply_description(device: Device, description: DeviceDescription, now: datetime) -> None:
     device.model = description.model
     device.kind = description.kind
@@ -70,7 +82,7 @@ def apply_description(device: Device, description: DeviceDescription, now: datet
 
 
 def update_claimed_devices(descriptions: dict[str, DeviceDescription], now: datetime) -> None:
-    is_described = match_any(Device.normalized_serial, descriptions)
+    is_described = match_any(Device.serial, (item.address.serial for item in descriptions.values()))
     db.session.execute(select_for_lock(Device.id).where(is_described))
     for device in db.session.scalars(sa.select(Device).where(is_described)).all():
         description = descriptions[device.normalized_serial]
@@ -80,6 +92,7 @@ def update_claimed_devices(descriptions: dict[str, DeviceDescription], now: date
             for metric, reading in device.state.latest_readings.items()
             if metric not in removed_metrics
         }
+        device.state.usage_counters = {}
         apply_description(device, description, now)
         queue_device_changes(device.id, Resource.DEVICES, Resource.ALARM_RULES)
 
@@ -123,9 +136,7 @@ def register_descriptions(descriptions: Sequence[DeviceDescription], now: dateti
                 serial=description.address.serial,
             )
             db.session.add(registration)
-        elif is_own_message(registration, description) and description != get_description(
-            registration
-        ):
+        elif is_changed_description(registration, description):
             changed_descriptions[serial] = description
         else:
             continue
@@ -140,14 +151,9 @@ def keep_latest_report(registration: DeviceRegistration, report: DeviceReport) -
     latest_report = get_latest_report(registration)
     if latest_report and get_report_time(report) <= get_report_time(latest_report):
         return
-    consumable_types = {item.type for item in get_description(registration).consumables}
-    used_hours = {
-        consumable_type: hours
-        for consumable_type, hours in report.used_hours.items()
-        if consumable_type in consumable_types and hours in VALID_COUNTER_RANGE
-    }
+    readings, used_hours = get_valid_readings(report), get_valid_counters(report)
     registration.latest_report = msgspec.to_builtins(
-        msgspec.structs.replace(report, readings=get_valid_readings(report), used_hours=used_hours)
+        msgspec.structs.replace(report, readings=readings, used_hours=used_hours)
     )
     registration.updated_at = report.received_at
 

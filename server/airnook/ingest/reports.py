@@ -15,7 +15,7 @@ from airnook.gateways.device_cloud import DeviceReport
 from airnook.ingest.records import UPDATE_STATES, StateRecord, lock_device_records, update_rows
 from airnook.ingest.rules import RuleEvaluator
 from airnook.ingest.state import apply_readings, apply_report, drop_cached_readings
-from airnook.ingest.validation import get_report_time, get_valid_readings
+from airnook.ingest.validation import get_report_time, get_valid_counters, get_valid_readings
 from airnook.readings.partitions import get_retention_start
 from airnook.readings.storage import store_readings
 from airnook.throttled_logging import log_throttled
@@ -59,8 +59,9 @@ def store_reports(reports: Sequence[DeviceReport], now: datetime) -> list[Device
             readings = drop_cached_readings(state, readings, at)
         rule_evaluator.evaluate_readings(device, apply_readings(state, readings, at), at)
         series_reports.append((device.series_id, at, readings))
-        if report.used_hours:
-            counters[state.device_id].append((at, report.used_hours))
+        if report.used_hours and report.used_hours != state.usage_counters:
+            state.usage_counters = get_valid_counters(report)
+            counters[state.device_id].append((at, state.usage_counters))
 
     states = [device.state for device in devices.values()]
     store_readings(series_reports, now)

@@ -2,6 +2,7 @@
 
 import logging
 from datetime import datetime, timedelta
+from itertools import islice
 
 from airnook.devices.serials import normalize_serial
 from airnook.gateways.device_cloud import DeviceDescription, DeviceReport
@@ -14,7 +15,7 @@ MAX_CLOCK_SKEW = timedelta(seconds=60)
 MAX_TEXT_LENGTH = 100
 MAX_URL_LENGTH = 2000
 MAX_CONSUMABLE_COUNT = 20
-MAX_LIFE_HOURS = 1_000_000
+MAX_HOURS = 1_000_000
 
 
 def get_report_time(report: DeviceReport) -> datetime:
@@ -38,6 +39,14 @@ def is_valid_text(text: str) -> bool:
     return 0 < len(text) <= MAX_TEXT_LENGTH and text.isprintable()
 
 
+def get_valid_counters(report: DeviceReport) -> dict[str, float]:
+    return {
+        consumable_type: hours
+        for consumable_type, hours in islice(report.used_hours.items(), MAX_CONSUMABLE_COUNT)
+        if is_valid_text(consumable_type) and 0 <= hours <= MAX_HOURS
+    }
+
+
 def is_valid_description(description: DeviceDescription) -> bool:
     serial, consumables = description.address.serial, description.consumables
     return (
@@ -45,7 +54,7 @@ def is_valid_description(description: DeviceDescription) -> bool:
         and len({item.type for item in consumables}) == len(consumables) <= MAX_CONSUMABLE_COUNT
         and all(
             is_valid_text(item.type)
-            and 0 < item.life_hours <= MAX_LIFE_HOURS
+            and 0 < item.life_hours <= MAX_HOURS
             and len(item.buy_url or "") <= MAX_URL_LENGTH
             for item in consumables
         )

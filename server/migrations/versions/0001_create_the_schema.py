@@ -476,6 +476,7 @@ def upgrade() -> None:
         sa.Column("running_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("running_hours", sa.Double(), nullable=False),
         sa.Column("latest_readings", sa.JSON(), nullable=False),
+        sa.Column("usage_counters", sa.JSON(), nullable=False),
         sa.Column("offline_alerted", sa.Boolean(), nullable=False),
         sa.Column("partition_index", sa.SmallInteger(), nullable=False),
         sa.ForeignKeyConstraint(

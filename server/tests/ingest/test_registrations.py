@@ -197,6 +197,16 @@ def test_changed_consumable_keeps_its_usage(owner):
     assert get_consumable(owner, device)["remainingPercent"] == 75
 
 
+def test_new_consumable_takes_a_counter_that_was_reported_before(owner):
+    device = add_device(owner)
+    device.send_report(used_hours={"Wick": 30})
+    ingest_messages([replace(device.description, consumables=(ConsumableDescription("Wick", 60),))])
+
+    device.send_report(used_hours={"Wick": 30})
+
+    assert get_consumable(owner, device)["usedHours"] == 30
+
+
 def test_repeated_description_publishes_no_event(owner, sockets):
     device = add_device(owner)
     sockets.emitted_events.clear()
