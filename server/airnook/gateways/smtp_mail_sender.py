@@ -1,11 +1,14 @@
 """The production MailSender."""
 
+import logging
 import smtplib
 import ssl
 from urllib.parse import parse_qs, unquote, urlsplit
 
 from flask import Flask
 from flask_mail import Connection, Mail, Message
+
+logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 10
 DEFAULT_PORTS = {"smtp": 587, "smtps": 465}
@@ -58,5 +61,9 @@ class SmtpMailSender:
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         # A subject holds names that users typed; a line break in it would start a new header.
         single_line_subject = " ".join(subject.split())
-        with VerifiedConnection(self.mail) as connection:
-            connection.send(Message(single_line_subject, [recipient], body))
+        try:
+            with VerifiedConnection(self.mail) as connection:
+                connection.send(Message(single_line_subject, [recipient], body))
+        except OSError as error:
+            logger.warning("Sending mail failed: %r", error)
+            raise

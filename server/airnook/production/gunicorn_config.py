@@ -1,5 +1,6 @@
 """The settings of the web process."""
 
+import gc
 import os
 
 from airnook.production.settings import load_settings
@@ -14,3 +15,8 @@ worker_connections = 5000
 # Open sockets never finish by themselves, and their clients reconnect.
 graceful_timeout = 5
 control_socket_disable = True
+
+
+def post_worker_init(worker: object) -> None:
+    """Exclude the imported modules from garbage collection: scanning them stalls requests."""
+    gc.freeze()

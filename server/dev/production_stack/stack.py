@@ -44,6 +44,8 @@ class ProductionStack:
             "HOST": LOOPBACK_HOST,
             "PORT": str(port),
             "SECRET_KEY": secrets.token_hex(32),
+            # Without cached bytecode, every start compiles the libraries again.
+            "PYTHONDONTWRITEBYTECODE": "",
             "SMTP_URL": "",
             "WEATHER_SOURCE_URL": "",
             **variables,

@@ -8,13 +8,14 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from airnook.gateways.device_cloud import DeviceDescription
+from airnook.gateways.mqtt.payloads import InvalidMessageError
 from airnook.ingest.validation import is_valid_description
 from tests.mqtt.support import (
     AIRGRADIENT_SERIAL,
     SENSOR_SERIAL,
+    build_packet,
     build_starkvind_entry,
     create_cloud,
-    parse_message,
 )
 
 seeded = settings(
@@ -41,6 +42,14 @@ def build_values(*valid_values):
     return st.integers(0, 4).flatmap(
         lambda index: st.sampled_from(valid_values) if index else json_values
     )
+
+
+def parse_message(cloud, topic, document):
+    """Bypass the cloud's handler of unexpected exceptions, so that they fail the test."""
+    try:
+        return cloud.route_packet(build_packet(topic, document))
+    except InvalidMessageError:
+        return []
 
 
 def assert_storable(messages):

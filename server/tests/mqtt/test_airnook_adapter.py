@@ -1,5 +1,6 @@
 import json
 from datetime import UTC, datetime
+from unittest.mock import Mock
 
 import pytest
 
@@ -10,7 +11,7 @@ from airnook.gateways.device_cloud import (
     DeviceProtocol,
     ReportedState,
 )
-from airnook.gateways.mqtt.airnook_adapter import encode_command
+from airnook.gateways.mqtt import airnook_adapter
 from tests.mqtt.support import COMMAND_ID, PURIFIER_METADATA, build_command, parse_message
 
 METADATA_TOPIC = "airnook/devices/AP1-1/metadata"
@@ -199,6 +200,13 @@ def test_unusable_payload_is_dropped_with_its_reason(cloud, caplog, payload, exp
     assert expected_reason in caplog.text
 
 
+def test_fault_in_an_adapter_drops_only_its_message(cloud, caplog, monkeypatch):
+    monkeypatch.setattr(airnook_adapter, "parse_report", Mock(side_effect=KeyError))
+
+    assert parse_message(cloud, TELEMETRY_TOPIC, {}) == []
+    assert "KeyError" in caplog.text
+
+
 def test_repeated_fault_is_logged_once(cloud, caplog):
     for index in range(100):
         parse_message(cloud, f"airnook/devices/AP1-{index}/telemetry", b"{")
@@ -209,7 +217,7 @@ def test_repeated_fault_is_logged_once(cloud, caplog):
 def test_command_is_encoded_with_its_expiry(clock):
     clock.move_to(datetime(2027, 2, 1, 8, 30, tzinfo=UTC))
 
-    topic, payload = encode_command("AP1-1", build_command("fanSpeed", "4"))
+    topic, payload = airnook_adapter.encode_command("AP1-1", build_command("fanSpeed", "4"))
 
     assert topic == "airnook/devices/AP1-1/commands"
     assert json.loads(payload) == {

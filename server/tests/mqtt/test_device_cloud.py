@@ -1,27 +1,26 @@
 """The device cloud against a real Mosquitto."""
 
-import json
+import os
+import signal
 import time
 
-import mqtt5
 import pytest
+import trustme
 
-from airnook.gateways.device_cloud import DeviceAddress, DeviceProtocol, DeviceReport
+from airnook.gateways.device_cloud import DeviceReport
+from airnook.gateways.mqtt import consumer
 from airnook.gateways.mqtt.connection import MqttConnection
 from dev.production_stack.broker import publish_messages
-from dev.production_stack.processes import wait_until
+from dev.production_stack.processes import find_free_port, is_port_open, wait_until
 from tests.mqtt.support import (
+    PURIFIER_ADDRESS,
     PURIFIER_METADATA,
-    STARKVIND_SERIAL,
+    STARKVIND_ADDRESS,
     build_command,
-    build_starkvind_entry,
     create_cloud,
     encode_payload,
-    receive_published_packet,
+    publish_device_list,
 )
-
-PURIFIER_ADDRESS = DeviceAddress(DeviceProtocol.AIRNOOK, "AP1-1")
-STARKVIND_ADDRESS = DeviceAddress(DeviceProtocol.ZIGBEE2MQTT, STARKVIND_SERIAL)
 
 
 @pytest.fixture
@@ -30,7 +29,7 @@ def connect_cloud(broker):
     clouds = []
 
     def connect(**settings):
-        clouds.append(create_cloud(mqtt_url=broker.server_url, **settings))
+        clouds.append(create_cloud(**{"mqtt_url": broker.server_url} | settings))
         clouds[-1].consumer.connect()
         return clouds[-1]
 
@@ -46,11 +45,6 @@ def publish_values(broker, values, serials=("AP1-1",), retain=False):
         for serial in serials
     ]
     publish_messages(broker.simulator_url, messages, retain)
-
-
-def publish_device_list(broker):
-    message = ("zigbee2mqtt/bridge/devices", encode_payload([build_starkvind_entry()]))
-    publish_messages(broker.simulator_url, [message], retain=True)
 
 
 def drain_messages(cloud):
@@ -100,6 +94,27 @@ def test_cloud_is_not_caught_up_without_a_broker(broker, connect_cloud):
     broker.stop()
 
     assert [cloud.receive_batch(0.1).is_caught_up for _ in range(3)][-1] is False
+
+
+def test_silent_connection_is_closed(broker, connect_cloud, monkeypatch):
+    monkeypatch.setattr(consumer, "READ_TIMEOUT_SECONDS", 0)
+    cloud = connect_cloud()
+
+    os.kill(broker.process.pid, signal.SIGSTOP)
+    os.waitpid(broker.process.pid, os.WUNTRACED)
+    cloud.receive_batch(0.1)
+
+    assert cloud.consumer.connection is None
+
+
+def test_unacknowledged_batch_is_returned_again(broker, connect_cloud):
+    cloud = connect_cloud()
+    publish_values(broker, [600])
+    wait_until(lambda: cloud.receive_batch(0.1).messages, "the message has arrived")
+
+    publish_values(broker, [601])
+
+    assert [item.readings for item in cloud.receive_batch(0.1).messages] == [{"co2": 600}]
 
 
 def test_unacknowledged_batch_is_delivered_again_after_a_restart(broker, connect_cloud):
@@ -199,19 +214,6 @@ def test_partitions_split_the_devices_and_keep_their_order(broker, connect_cloud
     assert list(values_by_device.values()) == [list(range(20))] * len(serials)
 
 
-def test_command_reaches_its_device_with_an_expiry(broker):
-    with MqttConnection(broker.get_url("AP1-1")) as device:
-        device.subscribe([mqtt5.TopicFilter("airnook/devices/AP1-1/commands")])
-
-        cloud = create_cloud(mqtt_url=broker.server_url)
-        cloud.send_command(PURIFIER_ADDRESS, build_command("fanSpeed", "4"))
-
-        packet = receive_published_packet(device)
-    assert json.loads(packet.payload)["value"] == "4"
-    assert not packet.retain
-    assert packet.message_expiry_interval <= 10
-
-
 def test_command_from_another_process_leaves_the_session_connected(broker, connect_cloud):
     ingest_cloud = connect_cloud()
     connection = ingest_cloud.consumer.connection
@@ -223,27 +225,6 @@ def test_command_from_another_process_leaves_the_session_connected(broker, conne
     assert ingest_cloud.consumer.connection is connection
 
 
-def test_command_without_a_broker_is_logged(broker, caplog):
-    broker.stop()
-
-    cloud = create_cloud(mqtt_url=broker.server_url)
-    cloud.send_command(PURIFIER_ADDRESS, build_command("power", "true"))
-
-    assert "Sending command" in caplog.text
-
-
-def test_process_without_a_session_polls_a_zigbee_device(broker):
-    publish_device_list(broker)
-    with MqttConnection(broker.get_url("zigbee2mqtt")) as bridge:
-        bridge.subscribe([mqtt5.TopicFilter("zigbee2mqtt/+/get")])
-
-        cloud = create_cloud(mqtt_url=broker.server_url)
-        cloud.request_reports([PURIFIER_ADDRESS, STARKVIND_ADDRESS])
-
-        packet = receive_published_packet(bridge)
-    assert (packet.topic, packet.payload) == (f"zigbee2mqtt/{STARKVIND_SERIAL}/get", b'{"pm25":""}')
-
-
 def test_wrong_password_is_logged_without_the_password(broker, caplog):
     cloud = create_cloud(mqtt_url=f"mqtt://airnook-server:wrong-password@127.0.0.1:{broker.port}")
 
@@ -251,3 +232,32 @@ def test_wrong_password_is_logged_without_the_password(broker, caplog):
 
     assert "refused CONNECT" in caplog.text
     assert "wrong-password" not in caplog.text
+
+
+@pytest.fixture
+def tls_url(broker):
+    """The address of an added TLS listener, whose authority is `authority.pem`."""
+    authority, port = trustme.CA(), find_free_port()
+    authority.cert_pem.write_to_path(broker.directory / "authority.pem")
+    key_path = broker.directory / "server.pem"
+    authority.issue_cert("127.0.0.1").private_key_and_cert_chain_pem.write_to_path(key_path)
+    with broker.configuration_path.open("a") as configuration:
+        configuration.write(f"listener {port} 127.0.0.1\ncertfile {key_path}\nkeyfile {key_path}\n")
+    broker.stop()
+    broker.start()
+    wait_until(lambda: is_port_open(port), "the TLS listener is open")
+    return f"mqtts://airnook-server:{broker.passwords['airnook-server']}@127.0.0.1:{port}"
+
+
+def test_messages_arrive_over_tls(broker, connect_cloud, tls_url, monkeypatch):
+    monkeypatch.setenv("SSL_CERT_FILE", str(broker.directory / "authority.pem"))
+    cloud = connect_cloud(mqtt_url=tls_url)
+
+    publish_values(broker, range(2000))
+
+    assert drain_values(cloud) == list(range(2000))
+
+
+def test_untrusted_certificate_is_refused(tls_url):
+    with pytest.raises(OSError, match="CERTIFICATE_VERIFY_FAILED"):
+        MqttConnection(tls_url)

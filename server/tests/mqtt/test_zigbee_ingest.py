@@ -5,6 +5,7 @@ from datetime import timedelta
 import pytest
 
 from airnook.clock import get_current_time
+from airnook.gateways.mqtt.starkvind import build_set_request
 from airnook.ingest.batch import ingest_messages
 from tests.mqtt.support import (
     COMMAND_ID,
@@ -133,3 +134,13 @@ def test_replayed_cache_completes_no_command(owner, device_path):
     publish_state(fan_mode="7", last_seen=(get_current_time() - timedelta(hours=1)).isoformat())
 
     assert get_command_status(owner) == "pending"
+
+
+def test_manual_mode_keeps_the_current_fan_speed(owner, device_path, gateways):
+    publish_state(fan_mode="auto", fan_speed=3)
+    body = {"id": str(COMMAND_ID), "command": "mode", "value": "manual"}
+
+    owner.post(f"{device_path}/commands", body)
+
+    ((_, command),) = gateways.device_cloud.sent_commands
+    assert build_set_request(command) == {"fan_mode": "3"}

@@ -83,10 +83,10 @@ class Phone:
 class Purifier:
     """A claimed, online device of the Airnook protocol."""
 
-    def __init__(self, phone):
+    def __init__(self, phone, serial=None):
         self.phone = phone
         self.url = phone.deployment.broker.simulator_url
-        self.serial = f"AP1-{uuid4().hex[:8]}"
+        self.serial = serial or f"AP1-{uuid4().hex[:8]}"
         self.topic_prefix = f"airnook/devices/{self.serial}"
         self.publish_message("metadata", PURIFIER_METADATA)
         self.publish_message("telemetry", {"state": {"power": True, "mode": "auto"}})

@@ -1,5 +1,6 @@
 """A whole installation: the Procfile's processes, with a broker, a Redis and a database."""
 
+import socket
 import subprocess
 import sys
 from contextlib import contextmanager
@@ -17,6 +18,8 @@ from dev.production_stack.processes import (
 )
 from dev.production_stack.stack import ProductionStack
 from dev.temporary_services import create_temporary_database
+
+SMTP_PASSWORD = "smtp-password"
 
 
 class RedisServer:
@@ -86,11 +89,17 @@ def create_deployment(directory, device_users=()):
         create_temporary_database() as database_url,
         RedisServer(directory) as redis,
         MosquittoBroker(directory, device_users) as broker,
+        socket.socket() as smtp_socket,
     ):
+        # Bound but not listening: every mail fails, and its failure is logged.
+        smtp_socket.bind((LOOPBACK_HOST, 0))
+        smtp_port = smtp_socket.getsockname()[1]
         variables = {
             "DATABASE_URL": database_url,
             "REDIS_URL": redis.url,
             "MQTT_URL": broker.server_url,
+            "SMTP_URL": f"smtp://mailer:{SMTP_PASSWORD}@{LOOPBACK_HOST}:{smtp_port}",
+            "MAIL_SENDER": "air@example.com",
             "SIGNUP_ENABLED": "true",
             "BCRYPT_ROUNDS": "4",
         }

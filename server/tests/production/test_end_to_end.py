@@ -14,6 +14,7 @@ from tests.mqtt.support import (
     build_starkvind_entry,
 )
 from tests.production.clients import PASSWORD, subscribe_to_topic
+from tests.production.deployment import SMTP_PASSWORD
 
 
 def run_mosquitto_pub(deployment, user, topic, document, *options):
@@ -103,7 +104,9 @@ def test_sign_out_closes_the_socket(phone):
     assert wait_until(lambda: reasons, "the socket is closed") == ["server disconnect"]
 
 
-def test_logs_hold_no_credential(deployment, phone):
+def test_logs_hold_no_credential_or_code(deployment, phone, purifier):
+    share = phone.post(f"/devices/{purifier.id}/shares", inviteeEmail="guest@example.com")
+    wait_until(lambda: "Sending mail failed" in deployment.read_logs(), "the mail has failed")
     phone.connect_socket()
     phone.http.post("/auth/login", json={"email": phone.email, "password": f"{PASSWORD}!"})
     deployment.broker.stop()
@@ -113,7 +116,8 @@ def test_logs_hold_no_credential(deployment, phone):
     logs = deployment.read_logs()
 
     secret_key = deployment.stack.environment["SECRET_KEY"]
-    secrets = [phone.token, PASSWORD, secret_key, *deployment.broker.passwords.values()]
+    passwords = [PASSWORD, SMTP_PASSWORD, *deployment.broker.passwords.values()]
+    secrets = [phone.token, secret_key, share["code"], *passwords]
     assert [secret for secret in secrets if secret in logs] == []
 
 

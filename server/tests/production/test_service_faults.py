@@ -1,5 +1,8 @@
 """PostgreSQL, Redis, the broker or a worker fails, and every process recovers by itself."""
 
+import os
+import signal
+
 import pytest
 import redis
 
@@ -79,17 +82,25 @@ def test_redis_outage_loses_nothing_and_leaves_no_command_pending(deployment, ph
     assert_recovered(deployment, purifier)
 
 
-def test_alarm_during_a_redis_outage_is_pushed_to_an_open_socket(deployment, phone, purifier):
-    deployment.redis.process.kill()
+def test_push_that_redis_lost_is_sent_again(deployment, phone, purifier):
+    sent_count = (
+        "SELECT count(sent_at) FROM notifications JOIN alerts ON alerts.id = alert_id"
+        " WHERE device_id = %s"
+    )
+    web_process_group = deployment.stack.processes["web"].pid
+    # While web is suspended it cannot subscribe again, as during its reconnection delay.
+    os.killpg(web_process_group, signal.SIGSTOP)
     try:
+        with redis.Redis.from_url(deployment.redis.url) as client:
+            client.client_kill_filter(_type="pubsub")
         purifier.publish_readings(80, 82)
-        purifier.wait_for_reading(82)
+        wait_until(lambda: deployment.query_value(sent_count, purifier.id), "the push is sent")
     finally:
-        deployment.redis.start()
+        os.killpg(web_process_group, signal.SIGCONT)
 
-    notifications = wait_until(lambda: phone.events["notification"], "the push has arrived")
+    notifications = wait_until(lambda: phone.events["notification"], "the push has arrived", 60)
 
-    assert len({notification["id"] for notification in notifications}) == 1
+    assert [notification["deviceId"] for notification in notifications] == [purifier.id]
 
 
 def test_broker_restarts_lose_nothing(deployment, purifier):

@@ -105,7 +105,10 @@ class MqttDeviceCloud:
             return self.route_packet(packet)
         except InvalidMessageError as error:
             log_throttled(logger, f"Dropped a message on %.120r: {error}", packet.topic)
-            return []
+        except Exception as error:
+            # The broker would deliver the message again after a crash, and so stop all ingestion.
+            log_throttled(logger, "Parsing a message on %.120r failed: %.200r", packet.topic, error)
+        return []
 
     def route_packet(self, packet: mqtt5.PublishPacket) -> list[DeviceMessage]:
         topic, now = packet.topic, get_current_time()

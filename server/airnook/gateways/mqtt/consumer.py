@@ -7,7 +7,7 @@ from collections.abc import Callable
 import mqtt5
 
 from airnook.gateways.device_cloud import DeviceMessage, MessageBatch
-from airnook.gateways.mqtt.connection import MqttConnection, require_success
+from airnook.gateways.mqtt.connection import FIRST_ERROR_REASON_CODE, MqttConnection
 from airnook.throttled_logging import log_throttled
 
 logger = logging.getLogger(__name__)
@@ -130,7 +130,10 @@ class MqttConsumer:
                 else:
                     self.messages += self.parse_packet(packet)
             elif type(packet) is mqtt5.PubAckPacket:
-                require_success(f"PUBLISH to {self.marker_topic}", packet.reason_code)
+                if int(packet.reason_code) >= FIRST_ERROR_REASON_CODE:
+                    log_throttled(
+                        logger, "Offline detection is paused: the ACL must allow airnook/markers/+"
+                    )
             elif type(packet) is mqtt5.DisconnectPacket:
                 raise ConnectionError(f"The broker disconnected: {packet.reason_code!r}")
 
