@@ -36,7 +36,7 @@ def end_read_transaction(response: Response) -> Response:
 
 
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
-    app = APIFlask("airnook", enable_openapi=False, static_folder=None)
+    app = APIFlask("airnook", enable_openapi=False)
     app.json = StrictJsonProvider(app)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),

@@ -16,6 +16,8 @@ from airnook.bulk import match_any
 from airnook.database import db
 from airnook.devices.access import DEVICE_ACCESS
 from airnook.devices.models import Device
+from airnook.homes.access import select_household_ids
+from airnook.homes.models import Home
 from airnook.jobs import enqueue_job
 from airnook.metrics.definitions import Direction, Metric, format_measurement
 from airnook.realtime.events import queue_user_events
@@ -135,3 +137,12 @@ def clear_alerts(cleared_at_by_cause_id: Mapping[UUID, datetime]) -> None:
         assert alert.cause_id is not None
         alert.cleared_at = max(cleared_at_by_cause_id[alert.cause_id], alert.created_at)
     queue_alert_events(alerts)
+
+
+def delete_alerts_of_former_members(home: Home) -> None:
+    """Delete the home's own alerts for users who no longer have a device in it."""
+    db.session.execute(
+        sa.delete(Alert).where(
+            Alert.home_id == home.id, Alert.user_id.not_in(select_household_ids(home))
+        )
+    )

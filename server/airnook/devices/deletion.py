@@ -1,6 +1,7 @@
 import sqlalchemy as sa
 
 from airnook.alarms.models import AlarmRule
+from airnook.alerts.service import delete_alerts_of_former_members
 from airnook.database import db
 from airnook.devices.locking import lock_devices
 from airnook.devices.models import Device
@@ -31,6 +32,7 @@ def delete_device(device: Device) -> None:
     user_ids = [device.owner_id, *filter(None, invitee_ids)]
     delete_device_readings(device)
     db.session.execute(sa.delete(Device).where(Device.id == device.id))
+    delete_alerts_of_former_members(device.home)
 
     removal = DeviceRemovedOut(device_id=device.id)
     queue_user_events("deviceRemoved", [(user_id, removal) for user_id in user_ids])

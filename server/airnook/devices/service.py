@@ -5,6 +5,7 @@ from datetime import datetime
 import sqlalchemy as sa
 
 from airnook.accounts.models import User
+from airnook.alerts.service import delete_alerts_of_former_members
 from airnook.api.errors import ApiError
 from airnook.api.fields import apply_patch
 from airnook.api.limits import MAX_DEVICES_PER_ACCOUNT, require_below_limit
@@ -74,6 +75,8 @@ def update_device(user: User, device: Device, patch: DevicePatch) -> None:
     home = get_owned_home(user, patch.home_id or device.home_id)
     require_group_in_home(patch.group_id, home.id)
     if home.id != device.home_id:
+        previous_home = device.home
         device.home, device.group_id = home, None
+        delete_alerts_of_former_members(previous_home)
     apply_patch(device, patch)
     queue_device_changes(device.id, Resource.DEVICES, Resource.HOMES)

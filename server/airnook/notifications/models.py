@@ -12,7 +12,6 @@ class Notification(Base):
     """A notification for one phone, kept until that phone acknowledges it."""
 
     __tablename__ = "notifications"
-    __table_args__ = (sa.Index(None, "created_at", postgresql_where=sa.text("sent_at IS NULL")),)
 
     id: Mapped[UuidPrimaryKey]
     auth_session_id: Mapped[UUID] = mapped_column(
@@ -23,6 +22,6 @@ class Notification(Base):
     )
     body: Mapped[str]
     created_at: Mapped[datetime]
-    sent_at: Mapped[datetime | None]
+    sent_at: Mapped[datetime | None] = mapped_column(index=True)
 
     alert: Mapped[Alert] = relationship(lazy="joined", innerjoin=True)

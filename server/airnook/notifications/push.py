@@ -19,6 +19,8 @@ from airnook.notifications.schemas import NotificationOut
 
 BATCH_SIZE = 100
 NOTIFICATION_LIFETIME = timedelta(days=7)
+RESEND_INTERVAL = timedelta(seconds=15)
+RESEND_PERIOD = timedelta(minutes=5)
 
 
 def compose_notification_body(alert: Alert, now: datetime) -> str:
@@ -83,6 +85,23 @@ def send_unsent_notifications(now: datetime) -> int:
             )
             get_gateways().push_sender.send_notification(push_token, message)
     return len(rows)
+
+
+def mark_lost_notifications_unsent(now: datetime) -> None:
+    """Repeat recent notifications that a connected phone has not acknowledged.
+
+    Redis drops an event when no web process is subscribed. The app ignores a repeated id.
+    """
+    connected_session_ids = sa.select(AuthSession.id).where(AuthSession.socket_id.is_not(None))
+    db.session.execute(
+        sa.update(Notification)
+        .where(
+            Notification.sent_at.between(now - RESEND_PERIOD, now - RESEND_INTERVAL),
+            Notification.created_at > now - RESEND_PERIOD,
+            Notification.auth_session_id.in_(connected_session_ids),
+        )
+        .values(sent_at=None)
+    )
 
 
 def resend_unacknowledged_notifications(auth_session: AuthSession) -> None:

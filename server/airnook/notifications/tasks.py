@@ -8,6 +8,8 @@ from airnook.notifications.mail_fallback import mail_next_due_alarm
 @register_periodic_job(seconds=5)
 def deliver_notifications() -> None:
     """Also enqueued after every new alert; the schedule covers a job that Redis lost."""
+    push.mark_lost_notifications_unsent(get_current_time())
+    commit_transaction()
     has_more = True
     while has_more:
         alert_count = push.create_due_notifications(get_current_time())

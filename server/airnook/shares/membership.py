@@ -6,6 +6,7 @@ import sqlalchemy as sa
 
 from airnook.accounts.models import User
 from airnook.alerts.models import Alert
+from airnook.alerts.service import delete_alerts_of_former_members
 from airnook.api.errors import ApiError, NotFoundError
 from airnook.database import db
 from airnook.devices.locking import lock_devices
@@ -75,3 +76,4 @@ def revoke_share(share: Share) -> None:
         removal = DeviceRemovedOut(device_id=share.device_id)
         queue_user_events("deviceRemoved", [(share.invitee_id, removal)])
     set_share_status(share, ShareStatus.REVOKED)
+    delete_alerts_of_former_members(share.device.home)

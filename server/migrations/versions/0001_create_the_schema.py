@@ -770,21 +770,11 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_notifications_auth_session_id"), "notifications", ["auth_session_id"], unique=False
     )
-    op.create_index(
-        op.f("ix_notifications_created_at"),
-        "notifications",
-        ["created_at"],
-        unique=False,
-        postgresql_where=sa.text("sent_at IS NULL"),
-    )
+    op.create_index(op.f("ix_notifications_sent_at"), "notifications", ["sent_at"], unique=False)
 
 
 def downgrade() -> None:
-    op.drop_index(
-        op.f("ix_notifications_created_at"),
-        table_name="notifications",
-        postgresql_where=sa.text("sent_at IS NULL"),
-    )
+    op.drop_index(op.f("ix_notifications_sent_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_auth_session_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_alert_id"), table_name="notifications")
     op.drop_table("notifications")

@@ -116,6 +116,7 @@ def test_table_lists_every_route(app):
         method + " " + re.sub(r"<uuid:(\w+)>", r"$\1", rule.rule)
         for rule in app.url_map.iter_rules()
         for method in rule.methods - {"HEAD", "OPTIONS"}
+        if rule.endpoint != "static"
     }
 
     assert {request.partition("?")[0] for request, *_ in ROUTES} == registered_routes

@@ -121,3 +121,15 @@ def test_production_sender_emits_nothing_without_a_socket(owner, gateways, socke
     owner.post("/me/test-notification")
 
     assert sockets.emitted_events == []
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected_count"), [(14, 1), (15, 2), (301, 1)])
+def test_recent_unacknowledged_notification_is_repeated_to_a_connected_phone(
+    owner, raise_alarm, get_notifications, advance_clock, run_job, elapsed_seconds, expected_count
+):
+    raise_alarm()
+    advance_clock(seconds=elapsed_seconds)
+
+    run_job("deliver_notifications")
+
+    assert len(get_notifications(owner)) == expected_count

@@ -1,7 +1,14 @@
 from functools import partial
+from uuid import UUID
 
 import pytest
+import sqlalchemy as sa
 
+from airnook.accounts.models import User
+from airnook.alerts.models import AlertType
+from airnook.alerts.service import AlertDraft, create_alerts
+from airnook.clock import get_current_time
+from airnook.database import commit_transaction, db
 from tests.support.accounts import share_device, sign_up
 from tests.support.concurrency import run_concurrently
 from tests.support.devices import add_device
@@ -81,3 +88,23 @@ def test_member_can_leave(owner, other_user, device, share_id):
     other_user.delete(f"/devices/{device.id}/membership")
 
     assert owner.get(f"/devices/{device.id}/shares").json == []
+
+
+@pytest.mark.parametrize("cause", ["revoke", "delete", "move"])
+def test_member_who_loses_a_home_loses_its_outdoor_alerts(
+    owner, other_user, device, share_id, cause
+):
+    now = get_current_time()
+    draft = AlertDraft(AlertType.OUTDOOR, "Outdoor air is poor", now, home_id=UUID(owner.home_id))
+    create_alerts([(draft, user) for user in db.session.scalars(sa.select(User))], now)
+    commit_transaction()
+    cabin = owner.post("/homes", {"name": "Cabin"}).json
+    method, path = {
+        "revoke": ("DELETE", f"/shares/{share_id}"),
+        "delete": ("DELETE", f"/devices/{device.id}"),
+        "move": ("PATCH", f"/devices/{device.id}"),
+    }[cause]
+
+    owner.request(method, path, {"homeId": cabin["id"]})
+
+    assert [len(account.get_alerts("outdoor")) for account in (owner, other_user)] == [1, 0]
