@@ -151,7 +151,8 @@ def rank_problem(problem: Problem) -> tuple[bool, int]:
 
 def build_all_good_advice(devices: Sequence[DeviceOut], metrics: set[Metric]) -> AdviceOut:
     quality = "fresh" if metrics & POLLUTANTS else "comfortable"
-    rooms = "every room" if all(device.online for device in devices) else "every reporting room"
+    is_complete = all(device.online or device.kind is DeviceKind.PROTECTION for device in devices)
+    rooms = "every room" if is_complete else "every reporting room"
     return build_advice(AdviceKind.FRESH_AIR, f"The air is {quality} in {rooms}.")
 
 

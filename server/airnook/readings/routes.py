@@ -20,7 +20,9 @@ from airnook.readings.statistics import calculate_statistics
 
 blueprint = APIBlueprint("readings", __name__)
 
-CSV_CONTENT: dict[str, dict[str, Any]] = {"text/csv": {"schema": {"type": "string"}}}
+CSV_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"description": "CSV file", "content": {"text/csv": {"schema": {"type": "string"}}}}
+}
 
 
 @blueprint.get("/devices/<uuid:device_id>/readings")
@@ -42,7 +44,7 @@ def get_statistics(device_id: UUID, query: StatisticsQuery) -> StatisticsOut:
 
 @blueprint.get("/devices/<uuid:device_id>/export")
 @blueprint.input(TimeRangeQuery, location="query", arg_name="query")
-@blueprint.doc(responses={200: {"description": "CSV file", "content": CSV_CONTENT}})
+@blueprint.doc(responses=CSV_RESPONSES)
 def export_readings(device_id: UUID, query: TimeRangeQuery) -> Response:
     """Download all of a device's readings in a period as CSV."""
     user = get_current_user()

@@ -211,6 +211,12 @@ def test_nothing_is_claimed_about_the_room_of_an_offline_device():
     assert advice.message == "The air is fresh in every reporting room."
 
 
+def test_an_offline_protection_device_is_not_a_missing_room():
+    advice = get_advice(build_sensor(pm25=5), build_device("protection", online=False))
+
+    assert advice.message == "The air is fresh in every room."
+
+
 def test_an_alarm_gets_advice_on_its_own_reading():
     sensor = build_sensor(pm25=200, co2=1200)
 
