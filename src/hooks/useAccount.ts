@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { showToast } from '../components/common';
+import { showSaveFailure } from '../components/household/showSaveFailure';
 import {
   changePassword,
   deleteAccount,
@@ -26,13 +27,7 @@ export function useUserPreference<Name extends keyof Schemas['UserPatch']>(
   const { mutate, isPending, variables } = useUpdateUser();
 
   function savePreference(value: User[Name]): void {
-    mutate(
-      { [name]: value },
-      {
-        onError: ({ message }) =>
-          showToast({ tone: 'poor', title: 'Couldn’t save that', message }),
-      },
-    );
+    mutate({ [name]: value }, { onError: showSaveFailure });
   }
 
   const displayedUser: User = isPending ? { ...user, ...variables } : user;

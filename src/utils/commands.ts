@@ -11,9 +11,10 @@ export function describeCommand({
 } {
   switch (command) {
     case 'power':
-      return value === 'true'
-        ? { icon: 'power', title: 'Turn on' }
-        : { icon: 'power-off', title: 'Turn off' };
+      return {
+        icon: 'power',
+        title: value === 'true' ? 'Turn on' : 'Turn off',
+      };
     case 'mode': {
       const { icon, label } = DEVICE_MODES[value as DeviceMode];
       return { icon, title: `Set mode to ${label}` };

@@ -1,18 +1,22 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
+import { FlatList } from 'react-native';
 import { array, object, string } from 'yup';
 
 import {
   Button,
   FormTextField,
   IconTile,
+  LinkCard,
   ListRow,
   Notice,
   RowGroup,
   Screen,
   SectionHeading,
   showToast,
+  Stack,
+  useScreenContentStyle,
 } from '../../../components/common';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { DeleteButton } from '../../../components/household/DeleteButton';
@@ -47,18 +51,23 @@ function DeviceRow({
 }: DeviceRowProps) {
   const { icon, label } = DEVICE_KINDS[device.kind];
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSelected}
-      leading={<IconTile icon={icon} tone={isSelected ? 'good' : 'neutral'} />}
-      title={device.name}
-      subtitle={joinDetails(
-        label,
-        otherGroup && `${isSelected ? 'Moves from' : 'In'} ${otherGroup.name}`,
-      )}
-      indicator={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-      onPress={onPress}
-    />
+    <RowGroup>
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        leading={
+          <IconTile icon={icon} tone={isSelected ? 'good' : 'neutral'} />
+        }
+        title={device.name}
+        subtitle={joinDetails(
+          label,
+          otherGroup &&
+            `${isSelected ? 'Moves from' : 'In'} ${otherGroup.name}`,
+        )}
+        indicator={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        onPress={onPress}
+      />
+    </RowGroup>
   );
 }
 
@@ -80,6 +89,7 @@ export function GroupForm({
 }: GroupFormProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const contentStyle = useScreenContentStyle();
   const saveGroup = useSaveGroup(homeId, group?.id);
   const deleteGroup = useDeleteGroup();
   const otherGroups = groups.filter(({ id }) => id !== group?.id);
@@ -113,6 +123,7 @@ export function GroupForm({
 
   return (
     <Screen
+      scrollable={false}
       title={title}
       onBack={navigation.goBack}
       footer={
@@ -131,50 +142,60 @@ export function GroupForm({
         </>
       }
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        icon="shape-outline"
-        placeholder="For example, Upstairs"
-        autoCapitalize="words"
-        autoComplete="off"
-        returnKeyType="done"
-      />
-      <SectionHeading
-        title="Devices"
-        detail={
-          devices.length > 0
-            ? `${selection.value.length} of ${devices.length} chosen`
-            : undefined
+      <FlatList
+        data={devices}
+        extraData={selection.value}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={
+          <Stack>
+            <FormTextField
+              control={control}
+              name="name"
+              label="Name"
+              icon="shape-outline"
+              placeholder="For example, Upstairs"
+              autoCapitalize="words"
+              autoComplete="off"
+              returnKeyType="done"
+            />
+            <SectionHeading
+              title="Devices"
+              detail={
+                devices.length > 0
+                  ? `${selection.value.length} of ${devices.length} chosen`
+                  : undefined
+              }
+            />
+          </Stack>
         }
-      />
-      <RowGroup>
-        {devices.length === 0 && (
-          <ListRow
-            leading={<IconTile icon="air-purifier" tone="neutral" />}
-            title="No devices in this home yet"
-            subtitle="You can choose this group when you add one."
-          />
-        )}
-        {devices.map(device => (
+        renderItem={({ item: device }) => (
           <DeviceRow
-            key={device.id}
             device={device}
             otherGroup={otherGroups.find(({ id }) => id === device.groupId)}
             isSelected={isSelected(device)}
             onPress={() => toggleDevice(device)}
           />
-        ))}
-      </RowGroup>
-      {group && (
-        <DeleteButton
-          label="Delete group"
-          target={group}
-          message="Its devices stay in your home, without a group."
-          mutation={deleteGroup}
-        />
-      )}
+        )}
+        ListEmptyComponent={
+          <LinkCard
+            icon="air-purifier"
+            tone="neutral"
+            title="No devices in this home yet"
+            message="You can choose this group when you add one."
+          />
+        }
+        ListFooterComponent={
+          group && (
+            <DeleteButton
+              label="Delete group"
+              target={group}
+              message="Its devices stay in your home, without a group."
+              mutation={deleteGroup}
+            />
+          )
+        }
+      />
       <UnsavedChangesGuard control={control} />
     </Screen>
   );

@@ -23,8 +23,8 @@ import { getGroupState } from './groupState';
 const MAX_LISTED_DEVICE_COUNT = 6;
 
 const POWER_BUTTONS = [
-  { value: 'true', label: 'All on', icon: 'power' },
-  { value: 'false', label: 'All off', icon: 'power-off' },
+  { value: 'true', label: 'All on', icon: 'power-plug-outline' },
+  { value: 'false', label: 'All off', icon: 'power-plug-off-outline' },
 ] as const;
 
 function DeviceNames({ devices }: { devices: Device[] }) {

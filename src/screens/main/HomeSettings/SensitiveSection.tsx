@@ -7,6 +7,7 @@ import {
   showToast,
   ToggleRow,
 } from '../../../components/common';
+import { showSaveFailure } from '../../../components/household/showSaveFailure';
 import { useDevices } from '../../../hooks/useDevices';
 import {
   useLowerPm25Limits,
@@ -19,7 +20,7 @@ import { formatCount } from '../../../utils/formatText';
 import { formatMeasurement } from '../../../utils/metrics';
 
 const formatPm25 = (value: number) =>
-  formatMeasurement('pm25', value, 'celsius');
+  formatMeasurement('pm25', value, 'celsius').replace(' ', '\u00A0');
 
 function LowerLimitsSheet({
   homeId,
@@ -83,9 +84,8 @@ export function SensitiveSection({ home }: { home: Home }) {
     updateHome.mutate(
       { sensitive },
       {
-        onSuccess: () => setIsOfferingLimits(sensitive && hasPm25Device),
-        onError: ({ message }) =>
-          showToast({ tone: 'poor', title: 'Couldn’t save that', message }),
+        onSuccess: () => setIsOfferingLimits(sensitive),
+        onError: showSaveFailure,
       },
     );
   }
@@ -116,7 +116,7 @@ export function SensitiveSection({ home }: { home: Home }) {
           />
         )}
       </RowGroup>
-      {isOfferingLimits && bands && (
+      {isOfferingLimits && hasPm25Device && bands && (
         <LowerLimitsSheet
           homeId={home.id}
           limit={formatPm25(bands.moderate.maximum)}

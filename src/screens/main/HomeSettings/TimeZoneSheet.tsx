@@ -10,6 +10,7 @@ import {
   TextField,
   Typography,
 } from '../../../components/common';
+import { showSaveFailure } from '../../../components/household/showSaveFailure';
 import { useTimeZones, useUpdateHome } from '../../../hooks/useHomeSettings';
 import { spacing } from '../../../theme';
 import type { Home } from '../../../types/api';
@@ -40,8 +41,7 @@ export function TimeZoneSheet({ visible, home, onClose }: TimeZoneSheetProps) {
             title: 'Time zone saved',
             message: 'Timed scenarios now follow it.',
           }),
-        onError: ({ message }) =>
-          showToast({ tone: 'poor', title: 'Couldn’t save that', message }),
+        onError: showSaveFailure,
       },
     );
   }

@@ -101,7 +101,7 @@ export function HomesScreen({ navigation }: MainStackProps<'Homes'>) {
               icon="home-variant-outline"
               title="No homes yet"
               message="A home keeps the devices of one place together."
-              action={addAction}
+              action={{ ...addAction, label: 'Create a home' }}
             />
           ) : (
             <>

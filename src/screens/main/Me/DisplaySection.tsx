@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ListRow,
@@ -15,6 +16,7 @@ import {
   useSettingsStore,
   type AppearanceSetting,
 } from '../../../store/settingsStore';
+import { spacing } from '../../../theme';
 import type { TemperatureUnit, User } from '../../../types/api';
 import { TEMPERATURE_SYMBOLS } from '../../../utils/units';
 
@@ -48,13 +50,15 @@ export function DisplaySection({ user }: { user: User }) {
           icon="thermometer"
           title="Temperature"
           trailing={
-            <SegmentedControl
-              label="Temperature unit"
-              options={UNIT_OPTIONS}
-              value={unit}
-              disabled={!isOnline}
-              onChange={saveUnit}
-            />
+            <View style={styles.unitControl}>
+              <SegmentedControl
+                label="Temperature unit"
+                options={UNIT_OPTIONS}
+                value={unit}
+                disabled={!isOnline}
+                onChange={saveUnit}
+              />
+            </View>
           }
         />
         <ListRow
@@ -77,3 +81,7 @@ export function DisplaySection({ user }: { user: User }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  unitControl: { width: '36%', minWidth: 98, paddingVertical: spacing.sm },
+});

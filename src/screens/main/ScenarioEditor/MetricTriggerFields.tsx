@@ -118,7 +118,7 @@ export function MetricTriggerFields({
         </>
       )}
       <Typography variant="caption" color="secondary" align="center">
-        Runs after two readings in a row, at most once in half an hour.
+        Runs after two readings in a row, at most every 30 min.
       </Typography>
     </>
   );

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -22,6 +23,7 @@ import {
   useSaveScenario,
 } from '../../../hooks/useScenarios';
 import { useTemperatureUnit } from '../../../hooks/useUser';
+import { spacing } from '../../../theme';
 import type {
   Device,
   Home,
@@ -54,6 +56,7 @@ function RunNowButton({ scenario }: { scenario: Scenario }) {
       loading={activeRun !== undefined}
       disabled={!isOnline || scenario.actions.length === 0}
       onPress={() => runScenario(scenario)}
+      style={styles.button}
     />
   );
 }
@@ -136,6 +139,7 @@ export function ScenarioForm({
                 label="Save and run"
                 disabled={!isOnline || isSubmitting}
                 onPress={saveAndRun}
+                style={styles.button}
               />
             )}
             <Button
@@ -144,6 +148,7 @@ export function ScenarioForm({
               loading={isSubmitting}
               disabled={!isOnline}
               onPress={save}
+              style={styles.button}
             />
           </Row>
         </>
@@ -183,3 +188,8 @@ export function ScenarioForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Equal widths, so that Save stays in place when its neighbour changes.
+  button: { flexBasis: 0, paddingHorizontal: spacing.sm },
+});

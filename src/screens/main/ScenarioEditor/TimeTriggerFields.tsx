@@ -132,6 +132,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   weekday: {
     width: '88%',
+    maxWidth: 38,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

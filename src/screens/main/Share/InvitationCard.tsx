@@ -1,7 +1,6 @@
 import {
   Button,
   Card,
-  CircleButton,
   IconTile,
   Row,
   showToast,
@@ -9,12 +8,12 @@ import {
   Typography,
 } from '../../../components/common';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../services';
 import { createStyleHook, radii, spacing } from '../../../theme';
 import type { Share } from '../../../types/api';
 import { formatAge } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/formatText';
+import { InviteeRow } from './InviteeRow';
 
 function InvitationCode({ code, email }: { code: string; email: string }) {
   const styles = useStyles();
@@ -51,35 +50,28 @@ function InvitationCode({ code, email }: { code: string; email: string }) {
 
 export function InvitationCard({
   share,
-  onCancel,
+  onWithdraw,
 }: {
   share: Share;
-  onCancel: () => void;
+  onWithdraw: () => void;
 }) {
-  const isOnline = useIsOnline();
   const now = useCurrentTime();
 
   return (
     <Card testID="invitation">
-      <Row>
-        <IconTile icon="email-fast-outline" tone="moderate" />
-        <Stack grow gap="none">
-          <Typography variant="label">{share.inviteeEmail}</Typography>
-          <Typography variant="caption" color="secondary">
-            {joinDetails(
-              `Invited ${formatAge(share.createdAt, now)}`,
-              share.code === null && 'Code used',
-            )}
-          </Typography>
-        </Stack>
-        <CircleButton
-          variant="inset"
-          icon="close"
-          label={`Withdraw the invitation for ${share.inviteeEmail}`}
-          disabled={!isOnline}
-          onPress={onCancel}
-        />
-      </Row>
+      <InviteeRow
+        leading={<IconTile icon="email-fast-outline" tone="moderate" />}
+        title={share.inviteeEmail}
+        subtitle={joinDetails(
+          `Invited ${formatAge(share.createdAt, now)}`,
+          share.code === null && 'Code used',
+        )}
+        revokeButton={{
+          icon: 'close',
+          label: `Withdraw the invitation for ${share.inviteeEmail}`,
+          onPress: onWithdraw,
+        }}
+      />
       {share.code && (
         <InvitationCode code={share.code} email={share.inviteeEmail} />
       )}

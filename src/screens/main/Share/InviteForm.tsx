@@ -46,7 +46,7 @@ export function InviteForm({ deviceId }: { deviceId: string }) {
             Invite someone
           </Typography>
           <Typography variant="caption" color="secondary">
-            They can see and control this device, but not change or share it.
+            They can see and control this device. Only you manage it.
           </Typography>
         </Stack>
       </Row>

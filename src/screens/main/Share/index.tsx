@@ -2,23 +2,20 @@ import { useState } from 'react';
 
 import {
   Card,
-  CircleButton,
-  IconTile,
-  ListRow,
+  LinkCard,
   QueryContent,
-  RowGroup,
   Screen,
   SectionHeading,
   SkeletonBlock,
 } from '../../../components/common';
 import { Avatar } from '../../../components/household/Avatar';
 import { useDevice } from '../../../hooks/useDevices';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useShares } from '../../../hooks/useShares';
 import type { MainStackProps } from '../../../routes/types';
 import type { Share } from '../../../types/api';
 import { formatCount } from '../../../utils/formatText';
 import { InvitationCard } from './InvitationCard';
+import { InviteeRow } from './InviteeRow';
 import { InviteForm } from './InviteForm';
 import { RevokeSheet } from './RevokeSheet';
 
@@ -28,7 +25,6 @@ interface ShareListProps {
 }
 
 function MemberList({ shares, onRevoke }: ShareListProps) {
-  const isOnline = useIsOnline();
   return (
     <>
       <SectionHeading
@@ -39,37 +35,34 @@ function MemberList({ shares, onRevoke }: ShareListProps) {
             : undefined
         }
       />
-      <RowGroup testID="members">
-        {shares.length === 0 && (
-          <ListRow
-            leading={
-              <IconTile icon="account-multiple-outline" tone="neutral" />
-            }
-            title="Only you so far"
-            subtitle="People appear here once they accept."
-          />
-        )}
-        {shares.map(share => {
-          const name = share.inviteeName ?? share.inviteeEmail;
-          return (
-            <ListRow
-              key={share.id}
-              leading={<Avatar name={name} size={40} />}
-              title={name}
-              subtitle={share.inviteeEmail}
-              trailing={
-                <CircleButton
-                  variant="inset"
-                  icon="account-remove-outline"
-                  label={`Remove ${name}`}
-                  disabled={!isOnline}
-                  onPress={() => onRevoke(share)}
-                />
-              }
-            />
-          );
-        })}
-      </RowGroup>
+      {shares.length === 0 ? (
+        <LinkCard
+          testID="members"
+          icon="account-multiple-outline"
+          tone="neutral"
+          title="Only you so far"
+          message="People appear here once they accept."
+        />
+      ) : (
+        <Card testID="members">
+          {shares.map(share => {
+            const name = share.inviteeName ?? share.inviteeEmail;
+            return (
+              <InviteeRow
+                key={share.id}
+                leading={<Avatar name={name} size={40} />}
+                title={name}
+                subtitle={share.inviteeEmail}
+                revokeButton={{
+                  icon: 'account-remove-outline',
+                  label: `Remove ${name}`,
+                  onPress: () => onRevoke(share),
+                }}
+              />
+            );
+          })}
+        </Card>
+      )}
     </>
   );
 }
@@ -85,7 +78,7 @@ function InvitationList({ shares, onRevoke }: ShareListProps) {
         <InvitationCard
           key={share.id}
           share={share}
-          onCancel={() => onRevoke(share)}
+          onWithdraw={() => onRevoke(share)}
         />
       ))}
     </>
