@@ -31,10 +31,8 @@ export function FieldFrame({
       {children}
       {error ? (
         <View aria-live="polite">
-          {' '}
           <Typography
             role="alert"
-
             variant="caption"
             color="poor"
             style={styles.caption}
