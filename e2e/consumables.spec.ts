@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { openDevice, openTab, pressButton } from './support/navigation';
 
 async function openHepaFilter(page: Page) {
-  await page.getByRole('button', { name: /^Bedroom,/ }).click();
-  await page.getByRole('button', { name: /^HEPA filter,/ }).click();
+  await openDevice(page, 'Bedroom');
+  await pressButton(page, /^HEPA filter,/);
   return page.getByTestId('consumable').filter({ hasText: 'HEPA filter' });
 }
 
@@ -28,12 +29,12 @@ test.describe('a filter with 1900 of 2000 hours used', () => {
   test('Acceptance check 7: it has a low-consumable alert and shows 5% remaining', async ({
     page,
   }) => {
-    await page.getByRole('tab', { name: /^Alerts/ }).click();
+    await openTab(page, 'Alerts');
     await expect(
       page.getByRole('button', { name: /HEPA filter is running low/ }).first(),
     ).toBeVisible();
 
-    await page.getByRole('tab', { name: 'Home' }).click();
+    await openTab(page, 'Home');
     const filter = await openHepaFilter(page);
 
     await expect(filter.getByRole('meter')).toHaveText('5%');
@@ -46,7 +47,7 @@ test.describe('a filter with 1900 of 2000 hours used', () => {
     await expect(filter.getByRole('meter')).toHaveText('5%');
 
     await filter.getByRole('button', { name: 'Mark replaced' }).click();
-    await page.getByRole('button', { name: 'Yes, it’s replaced' }).click();
+    await pressButton(page, 'Yes, it’s replaced');
 
     await expect(filter.getByRole('meter')).toHaveText('100%');
   });
@@ -66,7 +67,7 @@ test.describe('buying a replacement', () => {
     await page
       .getByRole('textbox', { name: 'Shop address' })
       .fill(' shop.example/hepa ');
-    await page.getByRole('button', { name: 'Save' }).click();
+    await pressButton(page, 'Save');
     await filter.getByRole('button', { name: 'Buy' }).click();
 
     await expect(getShopHeading(page)).toHaveText('Filter shop');
@@ -79,7 +80,7 @@ test.describe('buying a replacement', () => {
     await page
       .getByRole('textbox', { name: 'Shop address' })
       .fill('http://shop.example');
-    await page.getByRole('button', { name: 'Save' }).click();
+    await pressButton(page, 'Save');
 
     await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
       'starts with https://',
@@ -92,7 +93,7 @@ test.describe('buying a replacement', () => {
     await expect(page.getByText('The shop didn’t load')).toBeVisible();
     await serveShopPage(page, 'https://example.com/**');
 
-    await page.getByRole('button', { name: 'Retry' }).click();
+    await pressButton(page, 'Retry');
 
     await expect(getShopHeading(page)).toHaveText('Filter shop');
   });

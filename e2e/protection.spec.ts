@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/navigation';
 
 const MASK = { name: 'Commute mask', kind: 'protection' } as const;
 
 async function openProtection(page: Page) {
-  await page.getByRole('tab', { name: 'Protection' }).click();
+  await openTab(page, 'Protection');
   return page.getByTestId('protection-screen');
 }
 

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { openDevice, openTab, pressButton } from './support/navigation';
 
 const MINUTE_MS = 60_000;
 const PURIFIER = { name: 'Bedroom', generatesReadings: false };
@@ -16,7 +17,7 @@ function buildRows(metric: string, values: number[]) {
 }
 
 async function openStatistics(page: Page) {
-  await page.getByRole('tab', { name: 'Statistics' }).click();
+  await openTab(page, 'Statistics');
   return page.getByTestId('statistics-screen');
 }
 
@@ -102,8 +103,8 @@ test('a reading on Device detail opens its statistics, in °F when chosen', asyn
   await deviceCloud.sendReadings(device, { pm25: 9, temp: 20 });
   await openApp(account);
 
-  await page.getByRole('button', { name: /^Bedroom,/ }).click();
-  await page.getByRole('button', { name: /^Temperature 68 °F/ }).click();
+  await openDevice(page, 'Bedroom');
+  await pressButton(page, /^Temperature 68 °F/);
 
   const screen = page.getByTestId('statistics-screen');
   await expect(screen.getByLabel('Device: Bedroom')).toBeVisible();

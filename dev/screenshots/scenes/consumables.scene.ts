@@ -1,3 +1,4 @@
+import { openDevice, pressButton } from '../../../e2e/support/navigation';
 import { expect, scene } from '../fixtures';
 
 scene(
@@ -6,28 +7,28 @@ scene(
     const device = await deviceCloud.addDevice(account);
     await deviceCloud.setFilterHours(device, 1900);
     await openApp(account);
-    await page.getByRole('button', { name: /^Bedroom,/ }).click();
-    await page.getByRole('button', { name: /^HEPA filter,/ }).click();
+    await openDevice(page, 'Bedroom');
+    await pressButton(page, /^HEPA filter,/);
     const filter = page.getByTestId('consumable').filter({ hasText: 'HEPA' });
     await capture('consumables');
 
     await filter.getByRole('button', { name: 'Mark replaced' }).click();
     await capture('consumables-replacement');
-    await page.getByRole('button', { name: 'Cancel' }).click();
+    await pressButton(page, 'Cancel');
 
     await filter.getByRole('button', { name: /shop address/ }).click();
     await capture('consumables-shop-address');
-    await page.getByRole('button', { name: 'Cancel' }).click();
+    await pressButton(page, 'Cancel');
 
     await filter.getByRole('button', { name: 'Buy' }).click();
     await expect(page.getByText('The shop didn’t load')).toBeVisible();
     await capture('shop-error');
 
     await page.route('https://example.com/**', () => {});
-    await page.getByRole('button', { name: 'Retry' }).click();
+    await pressButton(page, 'Retry');
     await capture('shop-loading');
 
-    await page.getByRole('button', { name: 'Back' }).click();
+    await pressButton(page, 'Back');
     await context.setOffline(true);
     await capture('consumables-offline');
   },

@@ -1,10 +1,11 @@
+import { openTab } from '../../../e2e/support/navigation';
 import { expect, scene } from '../fixtures';
 
 scene(
   'protection',
   async ({ page, context, demoAccount, openApp, capture }) => {
     await openApp(demoAccount);
-    await page.getByRole('tab', { name: 'Protection' }).click();
+    await openTab(page, 'Protection');
     await expect(page.getByText(/^Outdoor air is/)).toBeVisible();
     await capture('protection', { fullLength: true });
 
@@ -15,7 +16,7 @@ scene(
 
 scene('protection empty', async ({ page, account, openApp, capture }) => {
   await openApp(account);
-  await page.getByRole('tab', { name: 'Protection' }).click();
+  await openTab(page, 'Protection');
   await expect(page.getByText('No protection device added')).toBeVisible();
   await capture('protection-empty');
 });
@@ -30,7 +31,7 @@ scene(
     await deviceCloud.sendReadings(mask, { battery: 12 });
     await deviceCloud.setConfirmationDelay(mask, null);
     await openApp(account);
-    await page.getByRole('tab', { name: 'Protection' }).click();
+    await openTab(page, 'Protection');
     await page.getByRole('radio', { name: '3' }).click();
     await capture('protection-pending');
   },

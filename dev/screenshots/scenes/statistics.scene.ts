@@ -1,3 +1,4 @@
+import { openTab, pressButton } from '../../../e2e/support/navigation';
 import { expect, scene } from '../fixtures';
 
 const STATISTICS_URL = '**/api/devices/*/statistics?*';
@@ -6,7 +7,7 @@ scene(
   'statistics',
   async ({ page, context, demoAccount, openApp, capture }) => {
     await openApp(demoAccount);
-    await page.getByRole('tab', { name: 'Statistics' }).click();
+    await openTab(page, 'Statistics');
     const screen = page.getByTestId('statistics-screen');
     const chart = screen.getByTestId('chart-tooltip');
     await expect(chart).toBeVisible();
@@ -25,7 +26,7 @@ scene(
     await screen.getByLabel(/^Device: /).click();
     await capture('statistics-device-sheet');
 
-    await page.getByRole('button', { name: 'Close' }).click();
+    await pressButton(page, 'Close');
     await context.setOffline(true);
     await capture('statistics-offline');
   },
@@ -39,7 +40,7 @@ scene(
       generatesReadings: false,
     });
     await openApp(account);
-    await page.getByRole('tab', { name: 'Statistics' }).click();
+    await openTab(page, 'Statistics');
     await expect(page.getByText('No data for this period')).toBeVisible();
     await capture('statistics-empty');
 

@@ -1,21 +1,22 @@
+import { pressButton } from '../../../e2e/support/navigation';
 import { expect, scene } from '../fixtures';
 
 scene('weather', async ({ page, demoAccount, openApp, capture }) => {
   await openApp(demoAccount);
-  await page.getByRole('button', { name: /^Weather: / }).click();
+  await pressButton(page, /^Weather: /);
   await expect(page.getByTestId('current-weather')).toBeVisible();
   await capture('weather');
 });
 
 scene('weather stale', async ({ page, account, devApi, openApp, capture }) => {
   const location = { lat: 28.6, lon: 77.2 };
-  await account.api.patch(`/homes/${account.homeId}`, location);
   await devApi.post('/dev/weather', {
     ...location,
     aqi: [130, 130, 160, 180, 210, 170, 140, 110],
     failing: true,
     ageMinutes: 45,
   });
+  await account.api.patch(`/homes/${account.homeId}`, location);
   await openApp(account);
   await expect(page.getByTestId('outdoor-card')).toContainText('AQI');
   await capture('weather-card-stale');
@@ -31,19 +32,19 @@ scene(
     await devApi.post('/dev/weather', { ...location, failing: true });
     await account.api.patch(`/homes/${account.homeId}`, location);
     await openApp(account);
-    await page.getByRole('button', { name: /^Weather is unavailable/ }).click();
+    await pressButton(page, /^Weather is unavailable/);
     await capture('weather-unavailable');
   },
 );
 
 scene('home location', async ({ page, account, openApp, capture }) => {
   await openApp(account);
-  await page.getByRole('button', { name: /^Set home location/ }).click();
+  await pressButton(page, /^Set home location/);
   await capture('home-location');
 
-  await page.getByRole('button', { name: 'Use current location' }).click();
+  await pressButton(page, 'Use current location');
   await page.getByLabel('Latitude').fill('123');
-  await page.getByRole('button', { name: 'Save location' }).click();
+  await pressButton(page, 'Save location');
   await expect(page.getByText(/isn’t allowed to use/)).toBeVisible();
   await capture('home-location-denied', { fullLength: true });
 });

@@ -1,8 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, spacing, useTheme, type Tone } from '../../theme';
-import type { Level } from '../../types/api';
-import { LEVEL_LABELS } from '../../utils/metrics';
 import { Typography } from './Typography';
 
 interface BadgeProps {
@@ -21,10 +19,6 @@ export function Badge({ label, tone = 'neutral', style }: BadgeProps) {
       </Typography>
     </View>
   );
-}
-
-export function LevelBadge({ level }: { level: Level }) {
-  return <Badge label={LEVEL_LABELS[level]} tone={level} />;
 }
 
 const styles = StyleSheet.create({
