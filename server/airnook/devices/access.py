@@ -49,7 +49,15 @@ def get_accessible_device(user: User, device_id: UUID) -> Device:
     return device
 
 
+def get_owned_devices(user: User, device_ids: set[UUID]) -> dict[UUID, Device]:
+    statement = select_accessible_devices(user.id).where(Device.id.in_(device_ids))
+    devices = {device.id: device for device in db.session.scalars(statement)}
+    if devices.keys() != device_ids:
+        raise NotFoundError("device")
+    for device in devices.values():
+        require_owner(user, device.owner_id)
+    return devices
+
+
 def get_owned_device(user: User, device_id: UUID) -> Device:
-    device = get_accessible_device(user, device_id)
-    require_owner(user, device.owner_id)
-    return device
+    return get_owned_devices(user, {device_id})[device_id]

@@ -12,7 +12,7 @@ from airnook.api.errors import ApiError, InvalidFieldError, NotFoundError
 from airnook.api.limits import MAX_SCENARIOS_PER_ACCOUNT, require_below_limit
 from airnook.commands.service import require_supported_command
 from airnook.database import db
-from airnook.devices.access import get_owned_device
+from airnook.devices.access import get_owned_device, get_owned_devices
 from airnook.devices.locking import lock_devices
 from airnook.homes.access import get_owned_home
 from airnook.homes.models import Home
@@ -40,8 +40,7 @@ def lock_owned_scenario(user: User, scenario_id: UUID) -> Scenario:
 
 
 def build_actions(user: User, fields: ScenarioIn) -> list[ScenarioAction]:
-    device_ids = {action.device_id for action in fields.actions}
-    devices = {device_id: get_owned_device(user, device_id) for device_id in device_ids}
+    devices = get_owned_devices(user, {action.device_id for action in fields.actions})
     for action in fields.actions:
         require_supported_command(devices[action.device_id], action.command, action.value)
     return [
