@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { CACHE_MAX_AGE_MS, queryClient } from '../../src/store/queryClient';
 import {
@@ -69,6 +69,14 @@ describe('with a cached home', () => {
     await pressControl(/^Bedroom/);
 
     expect(screen.getByRole('switch', { name: 'Power' })).toBeDisabled();
+  });
+
+  test('Alerts opens offline although it was not opened before', async () => {
+    act(() => services.networkMonitor.setConnected(false));
+
+    await pressControl('Alerts', 'tab');
+
+    expect(screen.getByText('No alerts')).toBeOnTheScreen();
   });
 
   test('readings do not rewrite the cache', async () => {

@@ -7,7 +7,7 @@ import {
   Typography,
   type IconName,
 } from '../components/common';
-import { useUnreadAlertCount } from '../hooks/useAlerts';
+import { useAlerts, useUnreadAlertCount } from '../hooks/useAlerts';
 import { createStyleHook, fonts, radii, sizes, spacing } from '../theme';
 import { formatNumber } from '../utils/numbers';
 import type { TabParams } from './types';
@@ -73,6 +73,8 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps) {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const unreadCount = useUnreadAlertCount();
+  // Keeps the alerts behind the badge cached, so that they open offline too.
+  useAlerts();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

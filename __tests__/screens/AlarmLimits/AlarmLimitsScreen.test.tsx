@@ -4,6 +4,7 @@ import type { AlarmRule, Metric } from '../../../src/types/api';
 import {
   advanceTime,
   buildUser,
+  emitEvent,
   launchSignedInApp,
   pressControl,
   server,
@@ -136,4 +137,15 @@ test('asks before discarding a change', async () => {
   await pressControl('Back');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a refetch updates the untouched limits and keeps the typed one', async () => {
+  await openLimits();
+  typeText('PM2.5 limit', '50');
+  rules = [buildRule('pm25', 35), buildRule('tvoc', 2)];
+
+  await emitEvent('resourcesChanged', { resources: ['alarmRules'] });
+
+  expect(screen.getByLabelText('PM2.5 limit')).toHaveDisplayValue('50');
+  expect(screen.getByLabelText('TVOC limit')).toHaveDisplayValue('2');
 });

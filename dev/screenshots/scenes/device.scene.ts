@@ -5,6 +5,9 @@ import {
 } from '../../../e2e/support/navigation';
 import { expect, scene } from '../fixtures';
 
+// Keeps push banners out of the pictures.
+scene.use({ permissions: [] });
+
 scene('device: add', async ({ page, account, openApp, capture }) => {
   await openApp(account);
   await pressButton(page, 'Add a device');
@@ -96,6 +99,8 @@ scene(
     await account.api.post(`/shares/${share.id}/accept`);
     await account.api.delete(`/homes/${account.homeId}`);
     await openApp(account);
+    await expect(page.getByText('Shared by Sam')).toBeVisible();
+    await capture('home-member');
     await openDevice(page, 'Nursery');
     await capture('device-member', { fullLength: true });
   },

@@ -1,6 +1,9 @@
 import { getDeviceCard, pressButton } from '../../../e2e/support/navigation';
 import { expect, scene } from '../fixtures';
 
+// Keeps push banners out of the pictures.
+scene.use({ permissions: [] });
+
 const OVERVIEW_URL = '**/homes/*/overview';
 
 scene(
@@ -74,3 +77,18 @@ scene('home: error', async ({ page, account, openApp, capture }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('home-error');
 });
+
+scene(
+  'home: 50 devices',
+  async ({ page, account, deviceCloud, openApp, capture }) => {
+    for (let number = 1; number <= 50; number++) {
+      await deviceCloud.addDevice(account, {
+        name: `Room ${number}`,
+        generatesReadings: false,
+      });
+    }
+    await openApp(account);
+    await getDeviceCard(page, 'Room 11').scrollIntoViewIfNeeded();
+    await capture('home-50-devices');
+  },
+);

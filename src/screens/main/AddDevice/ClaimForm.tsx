@@ -4,19 +4,17 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import {
-  Button,
   FormTextField,
   ListRow,
-  Notice,
   RowGroup,
   Screen,
   showToast,
 } from '../../../components/common';
+import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { useClaimDevice } from '../../../hooks/useDevices';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { selectHome } from '../../../hooks/useHomes';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Device, Home } from '../../../types/api';
 import { DeviceFields } from './DeviceFields';
 import { claimSchema } from './deviceForm';
@@ -36,7 +34,6 @@ function announceClaim({ name, online }: Device): void {
 
 export function ClaimForm({ home }: { home: Home }) {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const claimDevice = useClaimDevice();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const form = useForm({
@@ -49,7 +46,6 @@ export function ClaimForm({ home }: { home: Home }) {
       groupId: null,
     },
   });
-  const { errors, isSubmitting } = form.formState;
   const submit = useFormSubmit(form, async values => {
     const device = await claimDevice.mutateAsync(values);
     selectHome(device.homeId);
@@ -65,15 +61,11 @@ export function ClaimForm({ home }: { home: Home }) {
       title="Add device"
       onBack={navigation.goBack}
       footer={
-        <>
-          <Notice message={errors.root?.message} />
-          <Button
-            label="Add device"
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          control={form.control}
+          label="Add device"
+          onSubmit={submit}
+        />
       }
     >
       <FormTextField

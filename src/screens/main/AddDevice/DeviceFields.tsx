@@ -28,7 +28,7 @@ export function DeviceFields() {
         name="name"
         label="Name"
         icon="tag-outline"
-        placeholder="Bedroom purifier"
+        placeholder="For example, Purifier"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('room')}
@@ -38,8 +38,8 @@ export function DeviceFields() {
         name="room"
         label="Room (optional)"
         icon="door"
-        placeholder="Bedroom"
-        hint="Advice pairs a sensor with the devices in its room."
+        placeholder="For example, Bedroom"
+        hint="Lets advice tell you where to act."
         returnKeyType="done"
       />
       {ownedHomes.length > 1 && (

@@ -11,7 +11,7 @@ const SERIAL_LOCATIONS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'smoke-detector-variant',
     title: 'AirGradient monitors',
-    text: 'The 12 characters that the display shows at start-up. The AirGradient dashboard lists them too.',
+    text: 'The 12 characters that the display shows at start-up. They are also its Wi-Fi MAC address, which your router lists.',
   },
   {
     icon: 'zigbee',

@@ -1,6 +1,7 @@
-import { EmptyState, QueryContent, Screen } from '../../../components/common';
+import { QueryContent, Screen } from '../../../components/common';
 import { useHomes, useSelectedHome } from '../../../hooks/useHomes';
 import type { MainStackProps } from '../../../routes/types';
+import { NoHomeState } from '../Home/NoHomeState';
 import { ClaimForm } from './ClaimForm';
 
 export function AddDeviceScreen({
@@ -22,15 +23,9 @@ export function AddDeviceScreen({
     <Screen title="Add device" onBack={navigation.goBack}>
       <QueryContent query={homesQuery}>
         {() => (
-          <EmptyState
-            icon="home-plus-outline"
+          <NoHomeState
             title="Create a home first"
             message="A device belongs to a home of your own."
-            action={{
-              label: 'Create a home',
-              icon: 'plus',
-              onPress: () => navigation.navigate('Homes'),
-            }}
           />
         )}
       </QueryContent>

@@ -3,14 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import {
-  Button,
-  Notice,
   QueryContent,
   Screen,
   showToast,
   SkeletonList,
   Typography,
 } from '../../../components/common';
+import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { useAlarmRules, useSaveAlarmRules } from '../../../hooks/useAlarmRules';
 import { useDevice } from '../../../hooks/useDevices';
@@ -54,7 +53,6 @@ function LimitsForm({
       keepIsSubmitted: true,
     },
   });
-  const { errors, isSubmitting } = form.formState;
   const submit = useFormSubmit(form, async values => {
     await saveRules.mutateAsync(getChangedRules(limits, values, unit));
     showToast({ title: 'Alarm limits saved' });
@@ -68,17 +66,7 @@ function LimitsForm({
       title={TITLE}
       subtitle={device?.name}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <Notice message={errors.root?.message} />
-          <Button
-            label="Save"
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
-      }
+      footer={<FormFooter control={form.control} onSubmit={submit} />}
     >
       <Typography color="secondary">
         You get an alarm when two readings in a row cross a limit.

@@ -108,10 +108,12 @@ function ReadingGauge({ device, reading }: ReadingProps) {
   );
 }
 
-function ReadingTile({
-  gaugeTime,
-  ...props
-}: ReadingProps & { gaugeTime: string }) {
+interface ReadingTileProps extends ReadingProps {
+  gaugeTime: string;
+  tileCount: number;
+}
+
+function ReadingTile({ gaugeTime, tileCount, ...props }: ReadingTileProps) {
   const display = useReadingDisplay(props);
   const isElevated =
     props.reading.level !== null && props.reading.level !== 'good';
@@ -119,6 +121,8 @@ function ReadingTile({
     <HeroTile
       label={METRICS[props.reading.metric].shortLabel}
       spokenLabel={display.spokenLabel}
+      inline={tileCount === 1}
+      style={tileCount % 2 === 0 && styles.pairedTile}
       onPress={display.openStatistics}
     >
       <Measurement
@@ -180,6 +184,7 @@ export function ReadingsCard({ device }: { device: Device }) {
               device={device}
               reading={reading}
               gaugeTime={formatTimestamp(primaryReading.at)}
+              tileCount={otherReadings.length}
             />
           ))}
         </Row>
@@ -188,4 +193,8 @@ export function ReadingsCard({ device }: { device: Device }) {
   );
 }
 
-const styles = StyleSheet.create({ gauge: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  gauge: { alignSelf: 'center' },
+  // Two to a row, so that four tiles do not wrap as three and one.
+  pairedTile: { flexBasis: '40%' },
+});

@@ -2,17 +2,11 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import {
-  Button,
-  Notice,
-  QueryContent,
-  Screen,
-  showToast,
-} from '../../../components/common';
+import { QueryContent, Screen, showToast } from '../../../components/common';
+import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { useDevice, useUpdateDevice } from '../../../hooks/useDevices';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { MainStackProps } from '../../../routes/types';
 import type { Device } from '../../../types/api';
 import { DeviceFields } from '../AddDevice/DeviceFields';
@@ -23,13 +17,11 @@ const TITLE = 'Rename or move';
 function EditDeviceForm({ device }: { device: Device }) {
   const { name, room, homeId, groupId } = device;
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const updateDevice = useUpdateDevice();
   const form = useForm({
     resolver: yupResolver(deviceSchema),
     defaultValues: { name, room: room ?? '', homeId, groupId },
   });
-  const { errors, isSubmitting } = form.formState;
   const submit = useFormSubmit(form, async changes => {
     await updateDevice.mutateAsync({ deviceId: device.id, changes });
     showToast({ title: 'Device saved' });
@@ -43,17 +35,7 @@ function EditDeviceForm({ device }: { device: Device }) {
       title={TITLE}
       subtitle={name}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <Notice message={errors.root?.message} />
-          <Button
-            label="Save"
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
-      }
+      footer={<FormFooter control={form.control} onSubmit={submit} />}
     >
       <FormProvider {...form}>
         <DeviceFields />

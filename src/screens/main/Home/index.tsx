@@ -1,17 +1,13 @@
 import { useState } from 'react';
 
-import {
-  CircleButton,
-  EmptyState,
-  QueryContent,
-  Screen,
-} from '../../../components/common';
+import { CircleButton, QueryContent, Screen } from '../../../components/common';
 import { useHomes, useSelectedHome } from '../../../hooks/useHomes';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { TabProps } from '../../../routes/types';
 import { HomeOverview } from './HomeOverview';
 import { HomeSkeleton } from './HomeSkeleton';
 import { HomeSwitcher } from './HomeSwitcher';
+import { NoHomeState } from './NoHomeState';
 
 export function HomeScreen({ navigation }: TabProps<'Home'>) {
   const isOnline = useIsOnline();
@@ -24,15 +20,9 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
       <Screen title="Home" onRefresh={homesQuery.refetch}>
         <QueryContent query={homesQuery} skeleton={<HomeSkeleton />}>
           {() => (
-            <EmptyState
-              icon="home-plus-outline"
+            <NoHomeState
               title="No home yet"
               message="Create a home for your devices, or accept an invitation in Alerts."
-              action={{
-                label: 'Create a home',
-                icon: 'plus',
-                onPress: () => navigation.navigate('Homes'),
-              }}
             />
           )}
         </QueryContent>
@@ -45,6 +35,9 @@ export function HomeScreen({ navigation }: TabProps<'Home'>) {
       testID="home-screen"
       scrollable={false}
       title={home.name}
+      subtitle={
+        home.role === 'owner' ? undefined : `Shared by ${home.ownerName}`
+      }
       titleLabel={`${home.name}, switch home`}
       onTitlePress={() => setIsSwitcherOpen(true)}
       action={
