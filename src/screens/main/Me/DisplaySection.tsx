@@ -10,6 +10,7 @@ import {
   type Option,
 } from '../../../components/common';
 import { useUserPreference } from '../../../hooks/useAccount';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import {
   updateSettings,
@@ -38,9 +39,13 @@ const APPEARANCE_OPTIONS: Option<AppearanceSetting>[] = [
 
 export function DisplaySection({ user }: { user: User }) {
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowWindow();
   const [unit, saveUnit] = useUserPreference(user, 'temperatureUnit');
   const appearance = useSettingsStore(settings => settings.appearance);
   const [isChoosingAppearance, setIsChoosingAppearance] = useState(false);
+  const appearanceLabel = APPEARANCE_OPTIONS.find(
+    ({ value }) => value === appearance,
+  )?.label;
 
   return (
     <>
@@ -48,7 +53,7 @@ export function DisplaySection({ user }: { user: User }) {
       <RowGroup>
         <ListRow
           icon="thermometer"
-          title="Temperature"
+          title={isNarrow ? 'Unit' : 'Temperature'}
           trailing={
             <View style={styles.unitControl}>
               <SegmentedControl
@@ -64,9 +69,8 @@ export function DisplaySection({ user }: { user: User }) {
         <ListRow
           icon="theme-light-dark"
           title="Appearance"
-          value={
-            APPEARANCE_OPTIONS.find(({ value }) => value === appearance)?.label
-          }
+          subtitle={isNarrow ? appearanceLabel : undefined}
+          value={isNarrow ? undefined : appearanceLabel}
           onPress={() => setIsChoosingAppearance(true)}
         />
       </RowGroup>

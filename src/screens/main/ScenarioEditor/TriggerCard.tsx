@@ -1,21 +1,17 @@
 import { useController, type UseFormReturn } from 'react-hook-form';
 
-import {
-  Card,
-  SegmentedControl,
-  Typography,
-  type Option,
-} from '../../../components/common';
-import type { Device, MetricDefinition, Scenario } from '../../../types/api';
+import { Card, SegmentedControl, Typography } from '../../../components/common';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import type { Device, MetricDefinition } from '../../../types/api';
 import { MetricTriggerFields } from './MetricTriggerFields';
 import type { ScenarioValues } from './scenarioValues';
 import { TimeTriggerFields } from './TimeTriggerFields';
 
-const TRIGGER_OPTIONS: Option<Scenario['triggerType']>[] = [
-  { value: 'manual', label: 'I tap it' },
-  { value: 'time', label: 'At a time' },
-  { value: 'metric', label: 'Air changes' },
-];
+const TRIGGER_TYPES = [
+  { value: 'manual', label: 'I tap it', shortLabel: 'Tap' },
+  { value: 'time', label: 'At a time', shortLabel: 'Time' },
+  { value: 'metric', label: 'Air changes', shortLabel: 'Air' },
+] as const;
 
 interface TriggerCardProps {
   form: UseFormReturn<ScenarioValues>;
@@ -25,6 +21,7 @@ interface TriggerCardProps {
 }
 
 export function TriggerCard({ timeZone, ...metricProps }: TriggerCardProps) {
+  const isNarrow = useIsNarrowWindow();
   const { control } = metricProps.form;
   const { field } = useController({ control, name: 'triggerType' });
 
@@ -32,7 +29,10 @@ export function TriggerCard({ timeZone, ...metricProps }: TriggerCardProps) {
     <Card>
       <SegmentedControl
         label="When to run"
-        options={TRIGGER_OPTIONS}
+        options={TRIGGER_TYPES.map(({ value, label, shortLabel }) => ({
+          value,
+          label: isNarrow ? shortLabel : label,
+        }))}
         value={field.value}
         onChange={field.onChange}
       />

@@ -7,10 +7,10 @@ export const SCENARIO_ICONS: Record<
 > = {
   magic: { label: 'Wand', icon: 'auto-fix' },
   sleep: { label: 'Night', icon: 'weather-night' },
-  morning: { label: 'Morning', icon: 'weather-sunset-up' },
+  morning: { label: 'Dawn', icon: 'weather-sunset-up' },
   away: { label: 'Away', icon: 'run' },
   home: { label: 'Home', icon: 'home-variant-outline' },
-  cooking: { label: 'Cooking', icon: 'stove' },
+  cooking: { label: 'Stove', icon: 'stove' },
   clean: { label: 'Fan', icon: 'fan' },
   work: { label: 'Work', icon: 'laptop' },
   pets: { label: 'Pets', icon: 'paw' },
