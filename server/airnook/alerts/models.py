@@ -55,6 +55,7 @@ class Alert(Base):
     value: Mapped[float | None]
     threshold: Mapped[float | None]
     direction: Mapped[Direction | None]
+    last_seen_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     read: Mapped[bool] = mapped_column(default=False)
     cleared_at: Mapped[datetime | None]

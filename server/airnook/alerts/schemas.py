@@ -14,7 +14,10 @@ class AlertShareOut(Schema):
 
 
 class AlertOut(Schema):
-    """`metric`, `value`, `threshold` and `direction` describe an alarm, in SI units."""
+    """`metric`, `value`, `threshold` and `direction` describe an alarm, in SI units.
+
+    `lastSeenAt` is set for an offline alert.
+    """
 
     id: UUID
     user_id: UUID
@@ -29,6 +32,7 @@ class AlertOut(Schema):
     value: float | None
     threshold: float | None
     direction: Direction | None
+    last_seen_at: datetime | None
     created_at: datetime
     read: bool
     cleared_at: datetime | None

@@ -43,6 +43,7 @@ class AlertDraft:
     created_at: datetime
     message: str = ""
     alarm: AlarmDetails | None = None
+    last_seen_at: datetime | None = None
     cause_id: UUID | None = None
     device_id: UUID | None = None
     home_id: UUID | None = None
@@ -75,6 +76,7 @@ def build_alert(draft: AlertDraft, user: User, now: datetime) -> Alert:
         type=draft.type,
         title=draft.title,
         message=describe_alarm(draft.alarm, user) if draft.alarm else draft.message,
+        last_seen_at=draft.last_seen_at,
         cause_id=draft.cause_id,
         device_id=draft.device_id,
         home_id=draft.home_id,

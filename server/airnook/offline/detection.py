@@ -44,6 +44,7 @@ def build_offline_alert(device: Device, now: datetime) -> AlertDraft:
         title=f"{device.name} is offline",
         message=f"Last seen at {local_time:%H:%M}",
         created_at=now,
+        last_seen_at=device.state.last_seen_at,
         cause_id=device.id,
         device_id=device.id,
         silent=device.kind is DeviceKind.PROTECTION,

@@ -618,6 +618,7 @@ def upgrade() -> None:
             sa.Enum("above", "below", name="direction", native_enum=False, length=20),
             nullable=True,
         ),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read", sa.Boolean(), nullable=False),
         sa.Column("cleared_at", sa.DateTime(timezone=True), nullable=True),

@@ -57,3 +57,9 @@ def test_alarm_message_uses_the_recipients_temperature_unit(owner, clock):
     send_readings(device, clock, temp=[25, 25])
 
     assert owner.get_alerts()[0]["message"] == "77 °F, above your limit of 68 °F"
+
+
+def test_offline_alert_tells_when_the_device_was_last_seen(owner, alerts):
+    device = owner.get(f"/devices/{alerts[0]['deviceId']}").json
+
+    assert alerts[0]["lastSeenAt"] == device["lastSeenAt"]
