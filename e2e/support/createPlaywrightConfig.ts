@@ -42,6 +42,7 @@ export function createPlaywrightConfig(
   const baseURL = getLocalUrl(settings.previewPort);
   return {
     outputDir: `${PROJECT_DIRECTORY}/.output/results-${settings.previewPort}`,
+    forbidOnly: Boolean(process.env.CI),
     workers: 1,
     timeout: 120_000,
     expect: { timeout: 30_000 },
