@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from pydantic import RootModel
+from pydantic import RootModel, StrictFloat
 
 from airnook.api.schemas import Schema
 from airnook.metrics.definitions import Direction, Metric
@@ -10,7 +10,7 @@ class AlarmRuleIn(Schema):
     """`threshold` is in the metric's SI unit, so temperature is in °C."""
 
     metric: Metric
-    threshold: float
+    threshold: StrictFloat
     direction: Direction
     enabled: bool
 

@@ -4,7 +4,8 @@ import logging
 
 from apiflask import APIFlask, HTTPError
 from flask.typing import ResponseReturnValue
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.orm.exc import StaleDataError
 
 from airnook.api.schemas import Schema
 
@@ -74,7 +75,17 @@ def render_database_outage(error: OperationalError) -> ResponseReturnValue:
     )
 
 
+def render_write_conflict(error: IntegrityError | StaleDataError) -> ResponseReturnValue:
+    """Answer a request whose rows another transaction changed after they were checked."""
+    logger.warning("Write conflict: %s", type(error).__name__)
+    return render_api_error(
+        ApiError(409, "conflict", "Someone changed or removed this just now. Try again.")
+    )
+
+
 def init_error_handling(app: APIFlask) -> None:
     app.error_processor(render_framework_error)  # type: ignore[arg-type]
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(OperationalError, render_database_outage)
+    app.register_error_handler(IntegrityError, render_write_conflict)
+    app.register_error_handler(StaleDataError, render_write_conflict)

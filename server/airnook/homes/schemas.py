@@ -2,15 +2,15 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, RootModel
+from pydantic import Field, RootModel, StrictFloat
 
 from airnook.api.fields import Name, declare_patch_field
 from airnook.api.schemas import Schema
 from airnook.devices.access import Role
 from airnook.homes.time_zones import TimeZone
 
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
+Latitude = Annotated[StrictFloat, Field(ge=-90, le=90)]
+Longitude = Annotated[StrictFloat, Field(ge=-180, le=180)]
 
 
 class HomeIn(Schema):

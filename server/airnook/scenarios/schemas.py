@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, RootModel
+from pydantic import AfterValidator, Field, RootModel, StrictFloat, StrictInt
 
 from airnook.api.fields import Name, create_field_error
 from airnook.api.limits import MAX_ACTIONS_PER_SCENARIO
@@ -37,10 +37,10 @@ class ScenarioIn(Schema):
     enabled: bool = True
     trigger_type: TriggerType = TriggerType.MANUAL
     time: Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")] | None = None
-    weekdays: list[Annotated[int, Field(ge=1, le=7)]] | None = None
+    weekdays: list[Annotated[StrictInt, Field(ge=1, le=7)]] | None = None
     trigger_device_id: UUID | None = None
     trigger_metric: Metric | None = None
-    trigger_threshold: float | None = None
+    trigger_threshold: StrictFloat | None = None
     trigger_direction: Direction | None = None
     actions: Annotated[list[ScenarioActionFields], AfterValidator(validate_action_count)]
 

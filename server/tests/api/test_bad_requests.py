@@ -1,7 +1,7 @@
 import pytest
 
 from airnook.api.limits import MAX_ACTIONS_PER_SCENARIO, MAX_BODY_BYTES, MAX_HOMES_PER_ACCOUNT
-from tests.support.commands import build_action, build_scenario, create_scenario
+from tests.support.commands import build_action, build_scenario, create_scenario, send_command
 from tests.support.devices import FakeDevice, add_device
 
 
@@ -62,3 +62,21 @@ def test_actions_per_scenario_are_limited(owner):
     response = owner.post("/scenarios", build_scenario(owner, *actions))
 
     assert response.json["message"] == "A scenario can have at most 100 actions."
+
+
+def test_write_to_a_concurrently_deleted_resource_is_a_conflict(owner, monkeypatch):
+    device = add_device(owner)
+    monkeypatch.setattr(
+        "airnook.commands.service.require_supported_command",
+        lambda *_: owner.delete(f"/devices/{device.id}"),
+    )
+
+    assert send_command(owner, device).json["code"] == "conflict"
+
+
+def test_boolean_is_not_taken_for_a_number(owner):
+    rule = {"metric": "pm25", "threshold": True, "direction": "above", "enabled": True}
+
+    response = owner.post(f"/devices/{add_device(owner).id}/alarm-rules", rule)
+
+    assert list(response.json["fieldErrors"]) == ["threshold"]
