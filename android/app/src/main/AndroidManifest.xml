@@ -43,13 +43,12 @@
 
       <!--
         "Stay connected". notifee's own type, shortService, ends after 3 minutes, and dataSync
-        after 6 hours a day. Removing the task closes the socket, so it stops the service too.
+        after 6 hours a day.
       -->
       <service
         android:name="app.notifee.core.ForegroundService"
         android:exported="false"
         android:foregroundServiceType="specialUse"
-        android:stopWithTask="true"
         tools:replace="android:foregroundServiceType">
         <property
           android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"

@@ -53,7 +53,7 @@ export function DeliverySection() {
           <ToggleRow
             icon="access-point"
             title="Stay connected"
-            subtitle="Get alarms in the background, unless you swipe Airnook away. Uses a little more battery."
+            subtitle="Get alarms while Airnook is closed. Uses a little more battery."
             value={staysConnected}
             onChange={setStaysConnected}
           />
