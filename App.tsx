@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary, ToastHost } from './src/components/common';
-import { Routes } from './src/routes';
+import { AppNavigation } from './src/routes';
 import { startRuntime } from './src/runtime';
 import { ServicesProvider, type Services } from './src/services';
 import { queryClient } from './src/store/queryClient';
@@ -19,7 +19,7 @@ export default function App({ services }: { services: Services }) {
         <ServicesProvider services={services}>
           <QueryClientProvider client={queryClient}>
             <CrashBoundary>
-              <Routes />
+              <AppNavigation />
             </CrashBoundary>
             <ToastHost />
           </QueryClientProvider>

@@ -8,7 +8,7 @@ const MINUTE_MS = 60_000;
 const PURIFIER = { name: 'Bedroom', generatesReadings: false };
 
 /** One row every 5 min, the last one a minute ago. */
-function buildRows(metric: string, values: number[]) {
+function buildHistoryRows(metric: string, values: number[]) {
   const endTime = Math.floor(Date.now() / 1000) * 1000 - MINUTE_MS;
   return values.map((value, index) => ({
     at: new Date(endTime - (values.length - 1 - index) * 5 * MINUTE_MS),
@@ -32,7 +32,7 @@ test('Acceptance check 10: 7 days of PM2.5 show the chart with matching figures'
   values[100] = 4;
   values[504] = 84;
   const device = await deviceCloud.addDevice(account, PURIFIER);
-  await deviceCloud.sendHistory(device, buildRows('pm25', values));
+  await deviceCloud.sendHistory(device, buildHistoryRows('pm25', values));
   await openApp(account);
 
   const screen = await openStatistics(page);
@@ -76,7 +76,7 @@ test('dragging on the chart shows the value under the finger', async ({
 }) => {
   const values = [...Array(144).fill(60), ...Array(144).fill(12)];
   const device = await deviceCloud.addDevice(account, PURIFIER);
-  await deviceCloud.sendHistory(device, buildRows('pm25', values));
+  await deviceCloud.sendHistory(device, buildHistoryRows('pm25', values));
   await openApp(account);
   const screen = await openStatistics(page);
   const tooltip = screen.getByTestId('chart-tooltip');
@@ -118,7 +118,10 @@ test('Export shares a CSV file with the readings of the period', async ({
   openApp,
 }) => {
   const device = await deviceCloud.addDevice(account, PURIFIER);
-  await deviceCloud.sendHistory(device, buildRows('pm25', [11, 22.5, 33]));
+  await deviceCloud.sendHistory(
+    device,
+    buildHistoryRows('pm25', [11, 22.5, 33]),
+  );
   await openApp(account);
   const screen = await openStatistics(page);
 

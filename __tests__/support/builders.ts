@@ -105,6 +105,7 @@ export function buildAlert(fields: Partial<Alert> = {}): Alert {
     value: 80,
     threshold: 75,
     direction: 'above',
+    lastSeenAt: null,
     createdAt: new Date().toISOString(),
     read: false,
     clearedAt: null,

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { showToast } from '../components/common';
-import { showSaveFailure } from '../components/household/showSaveFailure';
+import { showSaveFailure } from '../components/forms/showSaveFailure';
 import {
   changePassword,
   deleteAccount,

@@ -1,4 +1,4 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { isNotFoundError } from '../networking/ApiError';
 import {
@@ -19,14 +19,9 @@ import {
 import { invalidateResources } from '../store/queryClient';
 import type { Device, Schemas } from '../types/api';
 
-export const devicesQuery = queryOptions({
-  queryKey: DEVICE_LIST_KEY,
-  queryFn: fetchDevices,
-});
-
 /** The owned and shared devices of all homes. */
 export function useDevices() {
-  return useQuery(devicesQuery);
+  return useQuery({ queryKey: DEVICE_LIST_KEY, queryFn: fetchDevices });
 }
 
 async function fetchOrRemoveDevice(deviceId: string): Promise<Device> {

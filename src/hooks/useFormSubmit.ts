@@ -1,6 +1,7 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { showSaveFailure } from '../components/forms/showSaveFailure';
 import { ApiError } from '../networking/ApiError';
 
 function showServerError<Values extends FieldValues, Output>(
@@ -24,13 +25,22 @@ function showServerError<Values extends FieldValues, Output>(
 
 /**
  * Returns the form's submit handler, which runs once at a time. An `ApiError`
- * from `saveValues` is set on the fields that it names, or else on `root`.
+ * from `saveValues` is set on the fields that it names, or else on `root`. If
+ * the form has closed by then, it becomes a toast.
  */
 export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   saveValues: (values: Output) => Promise<unknown>,
 ): () => Promise<void> {
   const isSubmitting = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const submit = form.handleSubmit(async values => {
     try {
@@ -39,7 +49,11 @@ export function useFormSubmit<Values extends FieldValues, Output>(
       if (!(error instanceof ApiError)) {
         throw error;
       }
-      showServerError(form, error);
+      if (isMounted.current) {
+        showServerError(form, error);
+      } else {
+        showSaveFailure(error);
+      }
     }
   });
 

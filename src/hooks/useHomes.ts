@@ -1,16 +1,11 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { fetchHomes } from '../networking/homes';
 import { updateSettings, useSettingsStore } from '../store/settingsStore';
 import type { Home } from '../types/api';
 
-export const homesQuery = queryOptions({
-  queryKey: ['homes'],
-  queryFn: fetchHomes,
-});
-
 export function useHomes() {
-  return useQuery(homesQuery);
+  return useQuery({ queryKey: ['homes'], queryFn: fetchHomes });
 }
 
 export function selectHome(homeId: string): void {

@@ -11,7 +11,7 @@ import { createStyleHook, useTheme } from '../theme';
 import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';
 
-export function Routes() {
+export function AppNavigation() {
   const styles = useStyles();
   const { isDark, colors } = useTheme();
   const isRestored = useSessionStore(session => session.isRestored);

@@ -9,7 +9,7 @@ export const DEVICE_DETAIL_KEY = ['devices', 'detail'] as const;
 export const OVERVIEW_KEY = ['overview'] as const;
 export const ALERT_PAGES_KEY = ['alerts', 'pages'] as const;
 
-export type AlertPages = InfiniteData<Schemas['AlertPageOut']>;
+type AlertPages = InfiniteData<Schemas['AlertPageOut']>;
 
 const deviceRemovals = createEmitter<string>();
 

@@ -16,7 +16,7 @@ type DehydratedQuery = DehydratedState['queries'][number];
 export const CACHE_STORAGE_KEY = 'queryCache.v1';
 export const MAX_CACHE_LENGTH = 1_000_000;
 export const RESPONSE_WRITE_DELAY_MS = 1000;
-export const LIVE_UPDATE_WRITE_DELAY_MS = 60_000;
+const LIVE_UPDATE_WRITE_DELAY_MS = 60_000;
 
 const HOME_SCREEN_RESOURCES: unknown[] = ['user', 'homes', 'overview'];
 

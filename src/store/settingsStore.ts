@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '../services';
 export type AppearanceSetting = 'system' | 'light' | 'dark';
 
 /** The settings that belong to this phone rather than to the account. */
-export interface Settings {
+interface Settings {
   appearance: AppearanceSetting;
   /** Null selects the user's first home. */
   selectedHomeId: string | null;

@@ -1,7 +1,7 @@
 /** A status colour role. The API's three levels are tones; `good` is also the accent. */
 export type Tone = 'good' | 'moderate' | 'poor' | 'info' | 'neutral';
 
-export type HeroVariant = 'good' | 'moderate' | 'poor' | 'weather' | 'neutral';
+export type HeroTone = 'good' | 'moderate' | 'poor' | 'weather' | 'neutral';
 
 export interface ToneColors {
   text: string;
@@ -32,7 +32,7 @@ export interface Theme {
     sun: string;
   };
   tones: Record<Tone, ToneColors>;
-  heroGradients: Record<HeroVariant, [string, string]>;
+  heroGradients: Record<HeroTone, [string, string]>;
   cardShadow: string | undefined;
 }
 

@@ -51,4 +51,4 @@ export const textStyles = {
   },
 } as const satisfies Record<string, TextStyle>;
 
-export type TextVariant = keyof typeof textStyles;
+export type TextStyleName = keyof typeof textStyles;

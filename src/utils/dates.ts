@@ -103,10 +103,10 @@ export function formatWeekday(
   return applyFormat(`${width}Weekday`, Date.UTC(2024, 0, isoWeekday), 'UTC');
 }
 
-/** The two largest units of a duration: "45 min", "3 h 20 min", "2 d 4 h". */
-export function formatDuration(durationMs: number): string {
+/** The two largest units: "45 min", "3 h 20 min", "2 d 4 h". Null under 1 min. */
+export function formatDuration(durationMs: number): string | null {
   if (durationMs < MINUTE_MS) {
-    return 'under 1 min';
+    return null;
   }
   const days = Math.floor(durationMs / DAY_MS);
   const hours = Math.floor((durationMs % DAY_MS) / HOUR_MS);

@@ -4,6 +4,7 @@ import {
   getAlertBadge,
 } from '../../../src/screens/main/Alerts/alertText';
 import type { Alert } from '../../../src/types/api';
+import { formatDateTime, formatTime } from '../../../src/utils/dates';
 import { buildAlert } from '../../support/builders';
 
 const createdAt = '2027-01-10T12:00:00Z';
@@ -36,6 +37,32 @@ test('gives the peak of a cleared alarm', () => {
   expect(describeAlert(alert, 'celsius')).toBe('Bedroom peaked at 84 µg/m³');
 });
 
+test('gives an offline device’s last time in the phone’s locale', () => {
+  const lastSeenAt = new Date(2027, 0, 10, 16, 17).toISOString();
+  const alert = buildAlert({
+    type: 'offline',
+    lastSeenAt,
+    createdAt: new Date(2027, 0, 10, 16, 22).toISOString(),
+  });
+
+  expect(describeAlert(alert, 'celsius')).toBe(
+    `Last seen ${formatTime(lastSeenAt)}`,
+  );
+});
+
+test('adds the date if the device was last seen on the day before the alert', () => {
+  const lastSeenAt = new Date(2027, 0, 9, 23, 58).toISOString();
+  const alert = buildAlert({
+    type: 'offline',
+    lastSeenAt,
+    createdAt: new Date(2027, 0, 10, 0, 3).toISOString(),
+  });
+
+  expect(describeAlert(alert, 'celsius')).toBe(
+    `Last seen ${formatDateTime(lastSeenAt)}`,
+  );
+});
+
 test('uses the server’s text for other types', () => {
   const alert = buildAlert({ type: 'consumable', message: '5% left' });
 
@@ -45,6 +72,8 @@ test('uses the server’s text for other types', () => {
 test.each<[Partial<Alert>, string | undefined]>([
   [{}, 'Active · 9 min'],
   [{ clearedAt }, 'Cleared after 25 min'],
+  [{ createdAt: '2027-01-10T12:08:30Z' }, 'Active'],
+  [{ clearedAt: '2027-01-10T12:00:30Z' }, 'Cleared'],
   [{ type: 'offline' }, undefined],
   [{ type: 'offline', clearedAt }, 'Back online'],
   [{ type: 'invite', share: { id: 'share-1', status: 'pending' } }, undefined],

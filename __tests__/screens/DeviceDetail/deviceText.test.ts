@@ -24,6 +24,7 @@ test.each([
 
 test.each([
   [{ runningSince: '2027-01-10T08:40:00Z' }, 'Running for 3 h 20 min'],
+  [{ runningSince: '2027-01-10T11:59:30Z' }, 'Running'],
   [{ power: false }, 'Off'],
   [{ online: false }, 'On when last seen'],
   [{ power: null }, 'Not reported yet'],

@@ -32,7 +32,7 @@ export function HeaderBar({
     <Typography
       role="heading"
       variant={onBack ? 'reading' : 'title'}
-      numberOfLines={1}
+      numberOfLines={2}
     >
       {title}
     </Typography>

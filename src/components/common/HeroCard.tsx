@@ -13,11 +13,11 @@ import {
   radii,
   spacing,
   useTheme,
-  type HeroVariant,
+  type HeroTone,
 } from '../../theme';
 
 interface HeroCardProps {
-  variant: HeroVariant;
+  variant: HeroTone;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;
@@ -48,7 +48,7 @@ export function HeroCard({ variant, style, testID, children }: HeroCardProps) {
   );
 }
 
-function GradientLayer({ variant }: { variant: HeroVariant }) {
+function GradientLayer({ variant }: { variant: HeroTone }) {
   const { Gradient } = useServices();
   const { heroGradients } = useTheme();
   return (

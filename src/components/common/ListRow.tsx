@@ -17,7 +17,7 @@ interface RowContentProps {
   leading?: ReactNode;
 }
 
-export interface ListRowProps
+interface ListRowProps
   extends RowContentProps, Omit<TouchableProps, 'style' | 'children'> {
   value?: string;
   /** Rendered outside the pressable area, so it can be a control of its own. */

@@ -5,17 +5,17 @@ import {
   textStyles,
   useTheme,
   type ContentColor,
-  type TextVariant,
+  type TextStyleName,
 } from '../../theme';
 
 export interface TypographyProps extends TextProps {
-  variant?: TextVariant;
+  variant?: TextStyleName;
   color?: ContentColor;
   align?: 'left' | 'center' | 'right';
 }
 
 // These variants sit in rings and charts of a fixed size, or are large already.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const MAX_FONT_SCALES: Partial<Record<TextStyleName, number>> = {
   gauge: 1.1,
   hero: 1.2,
   title: 1.3,

@@ -13,7 +13,7 @@ export * from './ErrorState';
 export * from './FormTextField';
 export * from './Gauge';
 export * from './HeroCard';
-export * from './HeroTile';
+export * from './HeroMetric';
 export * from './Icon';
 export * from './IconTile';
 export * from './LinkCard';

@@ -1,6 +1,6 @@
 import { formatDayHeading } from '../../utils/dates';
 
-export type DayRow<Item> =
+type DayRow<Item> =
   { key: string; heading: string } | { key: string; item: Item };
 
 /** Inserts a heading before the first item of each day. `items` are in time order. */

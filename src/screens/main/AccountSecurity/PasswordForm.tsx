@@ -1,19 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
-import {
-  Button,
-  Card,
-  FormTextField,
-  Notice,
-  showToast,
-} from '../../../components/common';
+import { Card, FormTextField, showToast } from '../../../components/common';
+import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { useChangePassword } from '../../../hooks/useAccount';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import {
   currentPasswordSchema,
   MIN_PASSWORD_LENGTH,
@@ -27,8 +21,7 @@ const schema = object({
 });
 
 export function PasswordForm() {
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const closeScreen = useCloseScreen();
   const changePassword = useChangePassword();
   const form = useForm({
     resolver: yupResolver(schema),
@@ -40,7 +33,7 @@ export function PasswordForm() {
       title: 'Password changed',
       message: 'Your other phones have been signed out.',
     });
-    navigation.goBack();
+    closeScreen();
   });
 
   return (
@@ -66,12 +59,10 @@ export function PasswordForm() {
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      <Notice message={form.formState.errors.root?.message} />
-      <Button
+      <FormFooter
+        control={form.control}
         label="Change password"
-        loading={form.formState.isSubmitting}
-        disabled={!isOnline}
-        onPress={submit}
+        onSubmit={submit}
       />
       <UnsavedChangesGuard control={form.control} />
     </Card>

@@ -13,6 +13,7 @@ import {
 import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { useClaimDevice } from '../../../hooks/useDevices';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { selectHome } from '../../../hooks/useHomes';
 import type { Device, Home } from '../../../types/api';
@@ -34,6 +35,7 @@ function announceClaim({ name, online }: Device): void {
 
 export function ClaimForm({ home }: { home: Home }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const claimDevice = useClaimDevice();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const form = useForm({
@@ -50,9 +52,7 @@ export function ClaimForm({ home }: { home: Home }) {
     const device = await claimDevice.mutateAsync(values);
     selectHome(device.homeId);
     announceClaim(device);
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   });
 
   return (

@@ -11,17 +11,17 @@ const SERIAL_LOCATIONS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'smoke-detector-variant',
     title: 'AirGradient monitors',
-    text: 'The 12 characters that the display shows at start-up. They are also its Wi-Fi MAC address, which your router lists.',
+    text: 'Its Wi-Fi MAC address, which your router lists. An AirGradient ONE also shows these 12 characters while it warms up.',
   },
   {
     icon: 'zigbee',
     title: 'IKEA STARKVIND, VINDSTYRKA and other Zigbee sensors',
-    text: 'The IEEE address on the device’s About page in Zigbee2MQTT, such as 0x00158d0001a2b3c4.',
+    text: 'The IEEE address on the device’s page in Zigbee2MQTT, such as 0x00158d0001a2b3c4.',
   },
   {
     icon: 'air-purifier',
     title: 'Devices made for Airnook',
-    text: 'On the label, or in the firmware’s settings as its MQTT user name.',
+    text: 'The MQTT user name in the device’s settings.',
   },
 ];
 

@@ -13,6 +13,7 @@ import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { useAlarmRules, useSaveAlarmRules } from '../../../hooks/useAlarmRules';
 import { useDevice } from '../../../hooks/useDevices';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useMetrics } from '../../../hooks/useMetrics';
@@ -39,6 +40,7 @@ function LimitsForm({
   limits: Limit[];
 }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const unit = useTemperatureUnit();
   const { data: device } = useDevice(deviceId);
@@ -56,9 +58,7 @@ function LimitsForm({
   const submit = useFormSubmit(form, async values => {
     await saveRules.mutateAsync(getChangedRules(limits, values, unit));
     showToast({ title: 'Alarm limits saved' });
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   });
 
   return (

@@ -1,7 +1,7 @@
 import type { Tone } from '../../../theme';
 import type { Alert, AlertType, TemperatureUnit } from '../../../types/api';
 import type { IconName } from '../../../types/icons';
-import { formatDuration, MINUTE_MS } from '../../../utils/dates';
+import { formatDuration, formatTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/formatText';
 import { formatMeasurement, formatMetricValue } from '../../../utils/metrics';
 
@@ -68,11 +68,14 @@ const SHARE_BADGES: Record<
 };
 
 /**
- * An alarm's line is in the phone's locale and the user's unit. A cleared
+ * Writes times and numbers in the phone's locale and the user's unit. A cleared
  * alarm's `value` is its peak.
  */
 export function describeAlert(alert: Alert, unit: TemperatureUnit): string {
   const { type, metric, value, threshold, direction } = alert;
+  if (alert.lastSeenAt) {
+    return `Last seen ${formatTimestamp(alert.lastSeenAt, alert.createdAt)}`;
+  }
   if (type !== 'alarm' || !metric || value === null || threshold === null) {
     return alert.message;
   }
@@ -93,14 +96,12 @@ export function getAlertBadge(alert: Alert, now: number): AlertBadge | null {
   if (type === 'consumable') {
     return clearedAt ? { label: 'Replaced', tone: 'good' } : null;
   }
-
   if (type === 'offline') {
     return clearedAt ? { label: 'Back online', tone: 'good' } : null;
   }
 
   const endTime = clearedAt ? Date.parse(clearedAt) : now;
-  const durationMs = endTime - Date.parse(createdAt);
-  const duration = durationMs >= MINUTE_MS && formatDuration(durationMs);
+  const duration = formatDuration(endTime - Date.parse(createdAt));
   return clearedAt
     ? {
         label: duration ? `Cleared after ${duration}` : 'Cleared',

@@ -7,6 +7,7 @@ import {
 import { useDevice } from '../../../hooks/useDevices';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { MainStackProps } from '../../../routes/types';
+import { sortByRemainingLife } from '../../../utils/consumables';
 import { formatTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/formatText';
 import { ConsumableCard } from './ConsumableCard';
@@ -42,7 +43,7 @@ export function ConsumablesScreen({
               message="This device has no filters or other parts that wear out."
             />
           ) : (
-            consumables.map(consumable => (
+            sortByRemainingLife(consumables).map(consumable => (
               <ConsumableCard
                 key={consumable.id}
                 consumable={consumable}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   Gauge,
   HeroCard,
-  HeroTile,
+  HeroMetric,
   IconTile,
   Measurement,
   Row,
@@ -115,10 +115,8 @@ interface ReadingTileProps extends ReadingProps {
 
 function ReadingTile({ gaugeTime, tileCount, ...props }: ReadingTileProps) {
   const display = useReadingDisplay(props);
-  const isElevated =
-    props.reading.level !== null && props.reading.level !== 'good';
   return (
-    <HeroTile
+    <HeroMetric
       label={METRICS[props.reading.metric].shortLabel}
       spokenLabel={display.spokenLabel}
       inline={tileCount === 1}
@@ -131,7 +129,7 @@ function ReadingTile({ gaugeTime, tileCount, ...props }: ReadingTileProps) {
         unit={display.unit}
         muted={!display.isCurrent}
       />
-      {isElevated && display.levelLabel && (
+      {display.levelLabel && (
         <StatusLabel label={display.levelLabel} tone={display.tone} />
       )}
       {display.time !== gaugeTime && (
@@ -139,7 +137,7 @@ function ReadingTile({ gaugeTime, tileCount, ...props }: ReadingTileProps) {
           {display.time}
         </Typography>
       )}
-    </HeroTile>
+    </HeroMetric>
   );
 }
 

@@ -26,9 +26,9 @@ export function describePower(device: Device, now: number): string {
   if (!power) {
     return 'Off';
   }
-  return runningSince
-    ? `Running for ${formatDuration(now - Date.parse(runningSince))}`
-    : 'Running';
+  const duration =
+    runningSince && formatDuration(now - Date.parse(runningSince));
+  return duration ? `Running for ${duration}` : 'Running';
 }
 
 /** Scales a pollutant by its bands, and any other metric by its whole range. */

@@ -8,6 +8,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDevice } from '../../../hooks/useDevices';
 import type { MainStackProps } from '../../../routes/types';
 import type { Device } from '../../../types/api';
+import { sortByRemainingLife } from '../../../utils/consumables';
 import { ConsumableSummaryCard } from '../Consumables/ConsumableSummaryCard';
 import { ControlsCard } from './ControlsCard';
 import { DeviceFacts, DeviceLinks } from './DeviceLinks';
@@ -32,7 +33,7 @@ function DeviceContent({ device }: { device: Device }) {
         />
       )}
       {hasControls && <ControlsCard device={device} />}
-      {device.consumables.map(consumable => (
+      {sortByRemainingLife(device.consumables).map(consumable => (
         <ConsumableSummaryCard
           key={consumable.id}
           deviceId={device.id}

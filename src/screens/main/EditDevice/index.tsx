@@ -6,6 +6,7 @@ import { QueryContent, Screen, showToast } from '../../../components/common';
 import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { useDevice, useUpdateDevice } from '../../../hooks/useDevices';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import type { MainStackProps } from '../../../routes/types';
 import type { Device } from '../../../types/api';
@@ -17,6 +18,7 @@ const TITLE = 'Rename or move';
 function EditDeviceForm({ device }: { device: Device }) {
   const { name, room, homeId, groupId } = device;
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const updateDevice = useUpdateDevice();
   const form = useForm({
     resolver: yupResolver(deviceSchema),
@@ -25,9 +27,7 @@ function EditDeviceForm({ device }: { device: Device }) {
   const submit = useFormSubmit(form, async changes => {
     await updateDevice.mutateAsync({ deviceId: device.id, changes });
     showToast({ title: 'Device saved' });
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   });
 
   return (

@@ -20,6 +20,7 @@ import {
 } from '../../../components/common';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { DeleteButton } from '../../../components/household/DeleteButton';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useDeleteGroup, useSaveGroup } from '../../../hooks/useGroups';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -88,6 +89,7 @@ export function GroupForm({
   devices,
 }: GroupFormProps) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const contentStyle = useScreenContentStyle();
   const saveGroup = useSaveGroup(homeId, group?.id);
@@ -110,7 +112,7 @@ export function GroupForm({
   const submit = useFormSubmit(form, async ({ name }) => {
     await saveGroup.mutateAsync({ name, deviceIds: getDeviceIds(isSelected) });
     showToast({ title: `${name} saved` });
-    navigation.goBack();
+    closeScreen();
   });
 
   function toggleDevice(toggledDevice: Device): void {

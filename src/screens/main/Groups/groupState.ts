@@ -2,7 +2,7 @@ import type { Device, DeviceMode } from '../../../types/api';
 import { DEVICE_MODES } from '../../../utils/deviceKinds';
 import { formatCount, joinDetails } from '../../../utils/formatText';
 
-export interface GroupState {
+interface GroupState {
   /** "3 devices · 1 on · 1 offline". */
   summary: string;
   supportsPower: boolean;

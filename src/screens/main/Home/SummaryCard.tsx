@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   HeroCard,
-  HeroTile,
+  HeroMetric,
   Icon,
   Row,
   Stack,
@@ -66,7 +66,7 @@ function CategoryTiles({ categories, isCurrent, inline }: CategoryTilesProps) {
       {categories.map(({ metric, level }) => {
         const levelLabel = level ? LEVEL_LABELS[level] : 'No data';
         return (
-          <HeroTile
+          <HeroMetric
             key={metric}
             inline={inline}
             label={METRICS[metric].shortLabel}
@@ -77,7 +77,7 @@ function CategoryTiles({ categories, isCurrent, inline }: CategoryTilesProps) {
               label={levelLabel}
               tone={(isCurrent && level) || 'neutral'}
             />
-          </HeroTile>
+          </HeroMetric>
         );
       })}
     </Row>

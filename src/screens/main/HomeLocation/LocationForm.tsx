@@ -1,20 +1,18 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { Controller, useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import {
-  Button,
   LinkCard,
-  Notice,
   SectionHeading,
   showToast,
   TextField,
 } from '../../../components/common';
+import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useUpdateHome } from '../../../hooks/useHomeSettings';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Home } from '../../../types/api';
 import { formatNumberInput, roundNumber } from '../../../utils/numbers';
 import {
@@ -37,8 +35,7 @@ const FIELDS = [
 ] as const;
 
 export function LocationForm({ home }: { home: Home }) {
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const closeScreen = useCloseScreen();
   const updateHome = useUpdateHome(home.id);
   const form = useForm({
     resolver: yupResolver(locationSchema),
@@ -55,7 +52,7 @@ export function LocationForm({ home }: { home: Home }) {
     };
     await updateHome.mutateAsync(changes);
     showToast({ title: 'Location saved' });
-    navigation.goBack();
+    closeScreen();
   });
 
   const fillFields = (values: Record<Axis, string>) =>
@@ -120,12 +117,10 @@ export function LocationForm({ home }: { home: Home }) {
           )}
         />
       ))}
-      <Notice message={form.formState.errors.root?.message} />
-      <Button
+      <FormFooter
+        control={form.control}
         label="Save location"
-        loading={form.formState.isSubmitting}
-        disabled={!isOnline}
-        onPress={submit}
+        onSubmit={submit}
       />
       <UnsavedChangesGuard control={form.control} />
     </>

@@ -7,7 +7,7 @@ import {
   showToast,
   ToggleRow,
 } from '../../../components/common';
-import { showSaveFailure } from '../../../components/household/showSaveFailure';
+import { showSaveFailure } from '../../../components/forms/showSaveFailure';
 import { useDevices } from '../../../hooks/useDevices';
 import {
   useLowerPm25Limits,

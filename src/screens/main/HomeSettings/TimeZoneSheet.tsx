@@ -10,7 +10,7 @@ import {
   TextField,
   Typography,
 } from '../../../components/common';
-import { showSaveFailure } from '../../../components/household/showSaveFailure';
+import { showSaveFailure } from '../../../components/forms/showSaveFailure';
 import { useTimeZones, useUpdateHome } from '../../../hooks/useHomeSettings';
 import { spacing } from '../../../theme';
 import type { Home } from '../../../types/api';

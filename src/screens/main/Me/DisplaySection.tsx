@@ -26,7 +26,7 @@ const UNIT_OPTIONS: Option<TemperatureUnit>[] = [
   { value: 'fahrenheit', label: TEMPERATURE_SYMBOLS.fahrenheit },
 ];
 
-const APPEARANCE_OPTIONS: Option<AppearanceSetting>[] = [
+const COLOR_SCHEME_CHOICES: Option<AppearanceSetting>[] = [
   {
     value: 'system',
     label: 'System',
@@ -43,7 +43,7 @@ export function DisplaySection({ user }: { user: User }) {
   const [unit, saveUnit] = useUserPreference(user, 'temperatureUnit');
   const appearance = useSettingsStore(settings => settings.appearance);
   const [isChoosingAppearance, setIsChoosingAppearance] = useState(false);
-  const appearanceLabel = APPEARANCE_OPTIONS.find(
+  const appearanceLabel = COLOR_SCHEME_CHOICES.find(
     ({ value }) => value === appearance,
   )?.label;
 
@@ -77,7 +77,7 @@ export function DisplaySection({ user }: { user: User }) {
       <OptionSheet
         visible={isChoosingAppearance}
         title="Appearance"
-        options={APPEARANCE_OPTIONS}
+        options={COLOR_SCHEME_CHOICES}
         value={appearance}
         onSelect={value => updateSettings({ appearance: value })}
         onClose={() => setIsChoosingAppearance(false)}

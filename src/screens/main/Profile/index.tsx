@@ -1,24 +1,22 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
 import {
-  Button,
   FormTextField,
   ListRow,
-  Notice,
   QueryContent,
   RowGroup,
   Screen,
   showToast,
   Stack,
 } from '../../../components/common';
+import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { Avatar } from '../../../components/household/Avatar';
 import { useUpdateUser } from '../../../hooks/useAccount';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUser } from '../../../hooks/useUser';
 import type { MainStackProps } from '../../../routes/types';
 import type { User } from '../../../types/api';
@@ -28,8 +26,7 @@ import { createNameSchema } from '../../../utils/validation';
 const schema = object({ displayName: createNameSchema() });
 
 function ProfileForm({ user }: { user: User }) {
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const closeScreen = useCloseScreen();
   const updateUser = useUpdateUser();
   const form = useForm({
     resolver: yupResolver(schema),
@@ -38,7 +35,7 @@ function ProfileForm({ user }: { user: User }) {
   const submit = useFormSubmit(form, async values => {
     await updateUser.mutateAsync(values);
     showToast({ title: 'Profile saved' });
-    navigation.goBack();
+    closeScreen();
   });
 
   return (
@@ -68,13 +65,7 @@ function ProfileForm({ user }: { user: User }) {
           subtitle={formatDate(user.createdAt)}
         />
       </RowGroup>
-      <Notice message={form.formState.errors.root?.message} />
-      <Button
-        label="Save"
-        loading={form.formState.isSubmitting}
-        disabled={!isOnline}
-        onPress={submit}
-      />
+      <FormFooter control={form.control} onSubmit={submit} />
       <UnsavedChangesGuard control={form.control} />
     </Stack>
   );

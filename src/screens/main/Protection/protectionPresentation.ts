@@ -1,6 +1,7 @@
 import type { Tone } from '../../../theme';
 import type { Device } from '../../../types/api';
 import type { WeatherHour } from '../../../types/weather';
+import { sortByRemainingLife } from '../../../utils/consumables';
 import { formatAge, formatTime } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 
@@ -19,7 +20,7 @@ export function selectProtectionDevices(devices: readonly Device[]): Device[] {
     .sort((a, b) => Number(b.online) - Number(a.online));
 }
 
-/** The battery and the most worn filter. Unless `isLive`, only a low one has a colour. */
+/** The battery and the filter that runs out first. Unless `isLive`, only a low one has a colour. */
 export function presentSupplies(device: Device, isLive: boolean): Supply[] {
   const normalTone = isLive ? 'good' : 'neutral';
   const batteryPercent =
@@ -27,9 +28,7 @@ export function presentSupplies(device: Device, isLive: boolean): Supply[] {
     null;
   const isBatteryLow =
     batteryPercent !== null && batteryPercent < LOW_BATTERY_PERCENT;
-  const [filter] = [...device.consumables].sort(
-    (a, b) => a.remainingPercent - b.remainingPercent,
-  );
+  const [filter] = sortByRemainingLife(device.consumables);
   return [
     {
       label: 'Battery',

@@ -15,6 +15,7 @@ import {
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { DeleteButton } from '../../../components/household/DeleteButton';
 import { useActiveRun } from '../../../hooks/useActiveRun';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import {
@@ -82,6 +83,7 @@ export function ScenarioForm({
   definitions,
 }: ScenarioFormProps) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const unit = useTemperatureUnit();
   const saveScenario = useSaveScenario(scenario?.id);
@@ -100,7 +102,7 @@ export function ScenarioForm({
       createScenarioRequest(home.id, values, unit),
     );
     showToast({ title: `${savedScenario.name} saved` });
-    navigation.goBack();
+    closeScreen();
     return savedScenario;
   }
 
@@ -190,6 +192,6 @@ export function ScenarioForm({
 }
 
 const styles = StyleSheet.create({
-  // Equal widths, so that Save stays in place when its neighbour changes.
+  // Equal widths, so that Save keeps its position when its neighbour changes.
   button: { flexBasis: 0, paddingHorizontal: spacing.sm },
 });

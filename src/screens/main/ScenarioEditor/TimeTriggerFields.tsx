@@ -10,6 +10,7 @@ import {
   Touchable,
   Typography,
 } from '../../../components/common';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useServices } from '../../../services';
 import {
   createStyleHook,
@@ -26,6 +27,7 @@ import type { ScenarioValues } from './scenarioValues';
 
 function WeekdayPicker({ control }: { control: Control<ScenarioValues> }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const { field, fieldState } = useController({ control, name: 'weekdays' });
   const isSelected = (weekday: number) => field.value.includes(weekday);
 
@@ -39,7 +41,7 @@ function WeekdayPicker({ control }: { control: Control<ScenarioValues> }) {
 
   return (
     <>
-      <Row gap="none" style={styles.weekdays}>
+      <Row wrap gap="none" justify="center" style={styles.weekdays}>
         {ALL_WEEKDAYS.map(weekday => (
           <Touchable
             key={weekday}
@@ -47,7 +49,7 @@ function WeekdayPicker({ control }: { control: Control<ScenarioValues> }) {
             aria-label={formatWeekday(weekday, 'long')}
             aria-checked={isSelected(weekday)}
             onPress={() => toggleWeekday(weekday)}
-            style={styles.weekdayTarget}
+            style={[styles.weekdayTarget, isNarrow && styles.narrowTarget]}
           >
             <View
               style={[styles.weekday, isSelected(weekday) && styles.selected]}
@@ -122,18 +124,19 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // Extends into the card's padding, for the widest targets on a narrow phone.
+  // Extends into the card's padding, for wider targets.
   weekdays: { marginHorizontal: -spacing.sm },
   weekdayTarget: {
-    flex: 1,
+    width: '14.2%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // Seven touch targets do not fit in one row.
+  narrowTarget: { width: '25%' },
   weekday: {
-    width: '88%',
-    maxWidth: 38,
-    aspectRatio: 1,
+    width: 38,
+    height: 38,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

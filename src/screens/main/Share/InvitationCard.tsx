@@ -28,8 +28,8 @@ function InvitationCode({ code, email }: { code: string; email: string }) {
   }
 
   return (
-    <Row gap="sm" style={styles.codeBox}>
-      <Stack grow gap="none">
+    <Row wrap gap="none" justify="space-between" style={styles.codeBox}>
+      <Stack gap="none">
         <Typography variant="caption" color="secondary">
           Invitation code
         </Typography>

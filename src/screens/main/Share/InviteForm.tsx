@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 import { object } from 'yup';
 
 import {
-  Button,
   FormTextField,
   IconTile,
   Notice,
@@ -13,9 +12,9 @@ import {
   Stack,
   Typography,
 } from '../../../components/common';
+import { FormFooter } from '../../../components/forms/FormFooter';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServerInfo } from '../../../hooks/useServerInfo';
 import { useCreateShare } from '../../../hooks/useShares';
 import { emailSchema } from '../../../utils/validation';
@@ -23,7 +22,6 @@ import { emailSchema } from '../../../utils/validation';
 const schema = object({ inviteeEmail: emailSchema });
 
 export function InviteForm({ deviceId }: { deviceId: string }) {
-  const isOnline = useIsOnline();
   const { data: serverInfo } = useServerInfo();
   const createShare = useCreateShare(deviceId);
   const form = useForm({
@@ -70,12 +68,10 @@ export function InviteForm({ deviceId }: { deviceId: string }) {
           message="This server can’t send e-mail. People with an account see the invitation in Alerts; give anyone else its code."
         />
       )}
-      <Notice message={form.formState.errors.root?.message} />
-      <Button
+      <FormFooter
+        control={form.control}
         label="Send invitation"
-        loading={form.formState.isSubmitting}
-        disabled={!isOnline}
-        onPress={submit}
+        onSubmit={submit}
       />
       <UnsavedChangesGuard control={form.control} />
     </>

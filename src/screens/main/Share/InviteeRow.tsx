@@ -16,7 +16,7 @@ interface InviteeRowProps {
   revokeButton: { icon: IconName; label: string; onPress: () => void };
 }
 
-// An e-mail address has no place to wrap, and both of its ends identify it.
+// An e-mail address has no line break opportunity, and both of its ends identify it.
 const SINGLE_LINE_PROPS = {
   numberOfLines: 1,
   ellipsizeMode: 'middle',

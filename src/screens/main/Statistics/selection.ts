@@ -10,7 +10,7 @@ export const RANGE_LABELS: Record<StatisticsRange, string> = {
 const STANDARD_METRICS: Metric[] = ['pm25', 'co2', 'tvoc', 'temp', 'humidity'];
 const EXTRA_METRICS: Metric[] = ['vocIndex', 'battery'];
 
-export interface Selection {
+interface Selection {
   metrics: Metric[];
   metric: Metric;
   /** The devices that report `metric`, those of the selected home first. */

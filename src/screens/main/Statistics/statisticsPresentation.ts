@@ -49,9 +49,8 @@ export function formatLevelShares(
 export function describeMissingTime({
   missingSeconds,
 }: Statistics): string | null {
-  return missingSeconds < 60
-    ? null
-    : `No data for ${formatDuration(missingSeconds * 1000)}`;
+  const duration = formatDuration(missingSeconds * 1000);
+  return duration && `No data for ${duration}`;
 }
 
 /** The chart's text for screen readers. `statistics` has at least one point. */

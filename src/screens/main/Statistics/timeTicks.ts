@@ -9,7 +9,7 @@ import {
   HOUR_MS,
 } from '../../../utils/dates';
 
-export interface TimeTick {
+interface TimeTick {
   x: number;
   label: string;
 }

@@ -1,6 +1,6 @@
 import {
   HeroCard,
-  HeroTile,
+  HeroMetric,
   Icon,
   Measurement,
   Row,
@@ -52,9 +52,9 @@ export function CurrentWeatherCard({ hour, isStale }: CurrentWeatherCardProps) {
       </Row>
       <Row wrap gap="sm">
         {tiles.map(({ label, ...measurement }) => (
-          <HeroTile key={label} label={label}>
+          <HeroMetric key={label} label={label}>
             <Measurement size="section" {...measurement} />
-          </HeroTile>
+          </HeroMetric>
         ))}
       </Row>
     </HeroCard>

@@ -5,7 +5,7 @@ import { createStyleHook, radii, sizes, spacing } from '../../theme';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-interface HeroTileProps {
+interface HeroMetricProps {
   label: string;
   /** Puts the label and the content on one line. */
   inline?: boolean;
@@ -16,14 +16,14 @@ interface HeroTileProps {
 }
 
 /** A labelled value in a hero card. Tiles in a wrapping `Row` share its width. */
-export function HeroTile({
+export function HeroMetric({
   label,
   inline = false,
   spokenLabel,
   onPress,
   style,
   children,
-}: HeroTileProps) {
+}: HeroMetricProps) {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
   return (
@@ -31,7 +31,12 @@ export function HeroTile({
       accessible
       aria-label={spokenLabel}
       {...(onPress && { onPress })}
-      style={[styles.tile, inline && styles.inline, style]}
+      style={[
+        styles.tile,
+        inline && styles.inline,
+        onPress && styles.target,
+        style,
+      ]}
     >
       <Typography variant="caption" color="secondary">
         {label}
@@ -61,4 +66,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  target: { minHeight: sizes.touchTarget },
 }));
