@@ -55,16 +55,3 @@ scene('alerts: empty', async ({ page, account, openApp, capture }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('invitation-code-error');
 });
-
-scene(
-  'alerts: loading and offline',
-  async ({ page, context, account, openApp, capture }) => {
-    await page.route('**/api/alerts', () => {});
-    await openApp(account);
-    await openTab(page, 'Alerts');
-    await capture('alerts-loading');
-
-    await context.setOffline(true);
-    await capture('alerts-offline');
-  },
-);

@@ -3,7 +3,7 @@ import { expect, scene } from '../fixtures';
 
 scene(
   'consumables',
-  async ({ page, context, account, deviceCloud, openApp, capture }) => {
+  async ({ page, account, deviceCloud, openApp, capture }) => {
     const device = await deviceCloud.addDevice(account);
     await deviceCloud.setFilterHours(device, 1900);
     await openApp(account);
@@ -27,9 +27,5 @@ scene(
     await page.route('https://example.com/**', () => {});
     await pressButton(page, 'Retry');
     await capture('shop-loading');
-
-    await pressButton(page, 'Back');
-    await context.setOffline(true);
-    await capture('consumables-offline');
   },
 );

@@ -56,7 +56,7 @@ scene(
 
     await deviceCloud.stopReporting(device);
     await expect(page.getByText('This device is offline')).toBeVisible();
-    await capture('device-offline', { fullLength: true });
+    await capture('device-not-reporting', { fullLength: true });
   },
 );
 

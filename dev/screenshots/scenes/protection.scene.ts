@@ -1,18 +1,12 @@
 import { openTab } from '../../../e2e/support/navigation';
 import { expect, scene } from '../fixtures';
 
-scene(
-  'protection',
-  async ({ page, context, demoAccount, openApp, capture }) => {
-    await openApp(demoAccount);
-    await openTab(page, 'Protection');
-    await expect(page.getByText(/^Outdoor air is/)).toBeVisible();
-    await capture('protection', { fullLength: true });
-
-    await context.setOffline(true);
-    await capture('protection-offline');
-  },
-);
+scene('protection', async ({ page, demoAccount, openApp, capture }) => {
+  await openApp(demoAccount);
+  await openTab(page, 'Protection');
+  await expect(page.getByText(/^Outdoor air is/)).toBeVisible();
+  await capture('protection', { fullLength: true });
+});
 
 scene('protection empty', async ({ page, account, openApp, capture }) => {
   await openApp(account);

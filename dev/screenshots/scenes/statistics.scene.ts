@@ -1,36 +1,27 @@
-import { openTab, pressButton } from '../../../e2e/support/navigation';
+import { openTab } from '../../../e2e/support/navigation';
 import { expect, scene } from '../fixtures';
 
-const STATISTICS_URL = '**/api/devices/*/statistics?*';
+scene('statistics', async ({ page, demoAccount, openApp, capture }) => {
+  await openApp(demoAccount);
+  await openTab(page, 'Statistics');
+  const screen = page.getByTestId('statistics-screen');
+  const chart = screen.getByTestId('chart-tooltip');
+  await expect(chart).toBeVisible();
+  await capture('statistics', { fullLength: true });
 
-scene(
-  'statistics',
-  async ({ page, context, demoAccount, openApp, capture }) => {
-    await openApp(demoAccount);
-    await openTab(page, 'Statistics');
-    const screen = page.getByTestId('statistics-screen');
-    const chart = screen.getByTestId('chart-tooltip');
-    await expect(chart).toBeVisible();
-    await capture('statistics', { fullLength: true });
+  await screen.getByRole('radio', { name: 'CO2' }).click();
+  await screen.getByRole('radio', { name: '7 d' }).click();
+  await expect(chart).toContainText('ppm');
+  await capture('statistics-co2-week', { fullLength: true });
 
-    await screen.getByRole('radio', { name: 'CO2' }).click();
-    await screen.getByRole('radio', { name: '7 d' }).click();
-    await expect(chart).toContainText('ppm');
-    await capture('statistics-co2-week', { fullLength: true });
+  await screen.getByRole('radio', { name: 'Temperature' }).click();
+  await screen.getByRole('radio', { name: '30 d' }).click();
+  await expect(chart).toContainText('°C');
+  await capture('statistics-temperature-month', { fullLength: true });
 
-    await screen.getByRole('radio', { name: 'Temperature' }).click();
-    await screen.getByRole('radio', { name: '30 d' }).click();
-    await expect(chart).toContainText('°C');
-    await capture('statistics-temperature-month', { fullLength: true });
-
-    await screen.getByLabel(/^Device: /).click();
-    await capture('statistics-device-sheet');
-
-    await pressButton(page, 'Close');
-    await context.setOffline(true);
-    await capture('statistics-offline');
-  },
-);
+  await screen.getByLabel(/^Device: /).click();
+  await capture('statistics-device-sheet');
+});
 
 scene(
   'statistics states',
@@ -43,20 +34,6 @@ scene(
     await openTab(page, 'Statistics');
     await expect(page.getByText('No data for this period')).toBeVisible();
     await capture('statistics-empty');
-
-    await page.route(STATISTICS_URL, () => {});
-    await page.getByRole('radio', { name: '7 d' }).click();
-    await capture('statistics-loading');
-
-    await page.route(STATISTICS_URL, route =>
-      route.fulfill({
-        status: 429,
-        json: { code: 'rate_limited', message: 'Try again in a moment.' },
-      }),
-    );
-    await page.getByRole('radio', { name: '30 d' }).click();
-    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-    await capture('statistics-error');
 
     await page.getByRole('radio', { name: 'CO2' }).click();
     await capture('statistics-no-device');

@@ -37,6 +37,27 @@ scene(
   },
 );
 
+for (const [name, status, title] of [
+  ['weather-not-configured', 'notConfigured', 'Weather is not set up'],
+  ['weather-pending', 'pending', 'Getting the weather'],
+]) {
+  scene(name, async ({ page, account, openApp, capture }) => {
+    await account.api.patch(`/homes/${account.homeId}`, { lat: 51.5, lon: 0 });
+    const weather = await account.api.get('/weather?lat=51.5&lon=0');
+    await page.route('**/api/weather?*', route =>
+      route.fulfill({
+        json: { ...weather, status, current: null, hours: [], updatedAt: null },
+      }),
+    );
+    await openApp(account);
+    await expect(page.getByText(title)).toBeVisible();
+    await capture(`${name}-card`);
+
+    await page.getByTestId('outdoor-card').click();
+    await capture(name);
+  });
+}
+
 scene('home location', async ({ page, account, openApp, capture }) => {
   await openApp(account);
   await pressButton(page, /^Set home location/);
