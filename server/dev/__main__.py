@@ -7,8 +7,10 @@ import tempfile
 
 import click
 import flask_migrate
+from pydantic import ValidationError
 
 from airnook.ingest.loop import run_ingest
+from airnook.production.settings import describe_invalid_settings
 from dev.application import create_dev_app, load_dev_settings
 from dev.demo_accounts import load_spare_devices
 from dev.demo_home import load_demo_home
@@ -72,3 +74,5 @@ if __name__ == "__main__":
         dev_commands()
     except DevCommandError as error:
         sys.exit(str(error))
+    except ValidationError as error:
+        sys.exit(describe_invalid_settings(error))

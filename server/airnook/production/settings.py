@@ -52,10 +52,13 @@ def describe_error(error: ErrorDetails) -> str:
     return f"{variable}: {message}"
 
 
+def describe_invalid_settings(error: ValidationError) -> str:
+    return f"Invalid configuration: {'; '.join(map(describe_error, error.errors()))}"
+
+
 def load_settings() -> ProductionSettings:
     """Read the environment, or exit with one line that names each invalid variable."""
     try:
         return ProductionSettings()
     except ValidationError as error:
-        problems = "; ".join(map(describe_error, error.errors()))
-        raise SystemExit(f"Invalid configuration: {problems}") from None
+        raise SystemExit(describe_invalid_settings(error)) from None
