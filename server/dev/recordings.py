@@ -25,6 +25,7 @@ UNIT_CONVERSIONS: dict[str, Callable[[float], float]] = {
     "ppb": lambda value: round(value * TVOC_MG_PER_M3_PER_PPB, 4),
 }
 MAX_INDOOR_CELSIUS = 45
+DECIMAL_COMMA_PATTERN = re.compile(r"-?\d+,\d{1,2}")
 
 
 @dataclass
@@ -53,10 +54,10 @@ def parse_time(text: str, line_number: int) -> datetime:
     return moment if moment.tzinfo else moment.replace(tzinfo=UTC)
 
 
-def parse_number(text: str, line_number: int) -> float:
+def parse_number(text: str, line_number: int, thousands_separator: str) -> float:
     try:
-        if re.fullmatch(r"[1-9]\d{0,2},\d{3}", text):
-            raise ValueError("The comma could be a decimal or a thousands separator")
+        if re.fullmatch(rf"[1-9]\d{{0,2}}[{thousands_separator}]\d{{3}}", text):
+            raise ValueError("The separator could mark decimals or thousands")
         return float(text.replace(",", ".").replace("\u2212", "-"))
     except ValueError:
         message = f"Line {line_number}: {text!r} is not a plain number such as 1234.5."
@@ -100,12 +101,14 @@ def read_recording(path: Path, chosen_columns: Mapping[Metric, Column]) -> Recor
         number: parse_time(" ".join(row.get(header, "") for header in time_headers), number)
         for number, row in table.items()
     }
+    cells = (cell for row in table.values() for cell in row.values())
+    thousands_separator = "." if any(map(DECIMAL_COMMA_PATTERN.fullmatch, cells)) else ","
     readings: dict[int, dict[Metric, float]] = {number: {} for number in table}
     for metric, column in columns.items():
         if column.header not in headers:
             raise DevCommandError(f"{path.name} has no column {column.header!r}.")
         values = {
-            number: parse_number(row[column.header], number)
+            number: parse_number(row[column.header], number, thousands_separator)
             for number, row in table.items()
             if row.get(column.header)
         }

@@ -47,3 +47,8 @@ def test_chosen_column_is_converted_from_ppb(read_rows):
 def test_ambiguous_or_invalid_value_names_its_line(read_rows, row):
     with pytest.raises(DevCommandError, match="Line 2"):
         read_rows(f"timestamp;pm25\n{row}\n")
+
+
+def test_thousands_point_beside_decimal_commas_is_not_read_as_a_decimal(read_rows):
+    with pytest.raises(DevCommandError, match=r"1\.019"):
+        read_rows("timestamp;temp;co2\n2027-01-10 08:15;21,5;1.019\n")
