@@ -6,6 +6,7 @@ import type { Services, Unsubscribe } from '../services';
 import { persistQueries, restoreQueries } from '../store/queryPersistence';
 import { useSessionStore } from '../store/sessionStore';
 import { connectSettingsStorage } from '../store/settingsStore';
+import { followSystemScheme } from '../store/systemSchemeStore';
 import { connectWhileSignedIn } from './sessionConnection';
 import { connectSessionStorage } from './sessionStorage';
 
@@ -41,6 +42,7 @@ export function startRuntime(services: Services): void {
   focusManager.setEventListener(followAppState);
 
   const subscriptions = [
+    followSystemScheme(),
     connectWhileSignedIn(services),
     connectSessionStorage(services),
     persistQueries(services.keyValueStorage),

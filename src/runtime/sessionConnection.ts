@@ -20,7 +20,7 @@ function verifySessionAfterRefusal(): Unsubscribe {
 export function connectWhileSignedIn(services: Services): Unsubscribe {
   let subscriptions: Unsubscribe[] = [];
 
-  function disconnect(): void {
+  function closeSubscriptions(): void {
     subscriptions.forEach(unsubscribe => unsubscribe());
     subscriptions = [];
   }
@@ -28,7 +28,7 @@ export function connectWhileSignedIn(services: Services): Unsubscribe {
   const unsubscribeFromSession = useSessionStore.subscribe(({ token }) => {
     const serverUrl = getServerUrl();
     if (token === null || serverUrl === null) {
-      disconnect();
+      closeSubscriptions();
     } else if (subscriptions.length === 0) {
       subscriptions = [
         startLiveUpdates(),
@@ -43,6 +43,6 @@ export function connectWhileSignedIn(services: Services): Unsubscribe {
 
   return () => {
     unsubscribeFromSession();
-    disconnect();
+    closeSubscriptions();
   };
 }

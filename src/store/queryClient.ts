@@ -34,8 +34,8 @@ export const queryClient = new QueryClient({
 export function invalidateResources(...resources: Resource[]): Promise<void> {
   const names: unknown[] = [...resources, 'overview'];
   return new Promise(resolve => {
-    const unsubscribe = onlineManager.subscribe(finish);
-    function finish(): void {
+    const unsubscribe = onlineManager.subscribe(stopWaiting);
+    function stopWaiting(): void {
       unsubscribe();
       resolve();
     }
@@ -43,6 +43,6 @@ export function invalidateResources(...resources: Resource[]): Promise<void> {
       .invalidateQueries({
         predicate: ({ queryKey }) => names.includes(queryKey[0]),
       })
-      .then(finish);
+      .then(stopWaiting);
   });
 }

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { useSettingsStore } from '../store/settingsStore';
+import { useSystemSchemeStore } from '../store/systemSchemeStore';
 import {
   darkHeroTheme,
   darkTheme,
@@ -14,7 +14,7 @@ import {
 export const IsOnHeroContext = createContext(false);
 
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemSchemeStore(system => system.colorScheme);
   const appearance = useSettingsStore(settings => settings.appearance);
   const isOnHero = useContext(IsOnHeroContext);
 

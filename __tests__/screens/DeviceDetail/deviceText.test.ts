@@ -19,7 +19,7 @@ test.each([
   ],
   [{ online: false, lastSeenAt: null }, 'Offline · not seen yet'],
 ])('describes the connection %j', (fields, expected) => {
-  expect(describeConnection(buildDevice(fields), NOW)).toBe(expected);
+  expect(describeConnection(buildDevice(fields), true, NOW)).toBe(expected);
 });
 
 test.each([
@@ -29,7 +29,22 @@ test.each([
   [{ online: false }, 'On when last seen'],
   [{ power: null }, 'Not reported yet'],
 ])('describes the power state %j', (fields, expected) => {
-  expect(describePower(buildDevice(fields), NOW)).toBe(expected);
+  expect(describePower(buildDevice(fields), true, NOW)).toBe(expected);
+});
+
+describe('while the phone is offline', () => {
+  const device = buildDevice({
+    lastSeenAt: '2027-01-10T09:00:00Z',
+    runningSince: '2027-01-10T08:00:00Z',
+  });
+
+  test('does not call a cached device online', () => {
+    expect(describeConnection(device, false, NOW)).toBe('Last seen 3 h ago');
+  });
+
+  test('does not count its running time', () => {
+    expect(describePower(device, false, NOW)).toBe('On when last seen');
+  });
 });
 
 test('puts a pollutant’s Moderate limit at three quarters of the gauge', () => {

@@ -96,3 +96,18 @@ for (const [name, { fields = {}, button }] of Object.entries(FORMS)) {
     },
   );
 }
+
+scene.describe(() => {
+  scene.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  for (const name of ['home', 'device', 'protection']) {
+    scene(
+      `states: ${name} with reduced motion`,
+      async ({ page, account, openApp, capture }) => {
+        await openApp(account);
+        await openScreen(page, name);
+        await capture(`${name}-reduced-motion`);
+      },
+    );
+  }
+});

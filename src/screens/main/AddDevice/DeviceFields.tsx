@@ -39,7 +39,7 @@ export function DeviceFields() {
         label="Room (optional)"
         icon="door"
         placeholder="For example, Bedroom"
-        hint="Lets advice tell you where to act."
+        hint="The advice on Home names this room."
         returnKeyType="done"
       />
       {ownedHomes.length > 1 && (

@@ -8,6 +8,7 @@ import {
 } from '../../../components/common';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDeviceCommands } from '../../../hooks/useDeviceCommands';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Device } from '../../../types/api';
 import { DEVICE_MODES } from '../../../utils/deviceKinds';
 import { formatNumber } from '../../../utils/numbers';
@@ -17,6 +18,7 @@ const WAITING_TEXT = 'Waiting for the device…';
 
 export function ControlsCard({ device }: { device: Device }) {
   const now = useCurrentTime();
+  const isOnline = useIsOnline();
   const { sendCommand, pending, isDisabled } = useDeviceCommands(device);
   const { supportedCommands } = device;
   const fanLabel = device.kind === 'protection' ? 'Fan level' : 'Fan speed';
@@ -30,7 +32,7 @@ export function ControlsCard({ device }: { device: Device }) {
               <Typography variant="strong">Power</Typography>
               <Typography variant="caption" color="secondary">
                 {pending.power === undefined
-                  ? describePower(device, now)
+                  ? describePower(device, isOnline, now)
                   : WAITING_TEXT}
               </Typography>
             </Stack>

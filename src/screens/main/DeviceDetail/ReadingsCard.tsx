@@ -13,6 +13,7 @@ import {
   Touchable,
   Typography,
 } from '../../../components/common';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useMetrics } from '../../../hooks/useMetrics';
 import { useTemperatureUnit } from '../../../hooks/useUser';
@@ -110,17 +111,23 @@ function ReadingGauge({ device, reading }: ReadingProps) {
 
 interface ReadingTileProps extends ReadingProps {
   gaugeTime: string;
-  tileCount: number;
+  columnCount: number;
+  isAloneInRow: boolean;
 }
 
-function ReadingTile({ gaugeTime, tileCount, ...props }: ReadingTileProps) {
+function ReadingTile({
+  gaugeTime,
+  columnCount,
+  isAloneInRow,
+  ...props
+}: ReadingTileProps) {
   const display = useReadingDisplay(props);
   return (
     <HeroMetric
       label={METRICS[props.reading.metric].shortLabel}
       spokenLabel={display.spokenLabel}
-      inline={tileCount === 1}
-      style={tileCount % 2 === 0 && styles.pairedTile}
+      inline={isAloneInRow}
+      style={columnCount === 2 && styles.pairedTile}
       onPress={display.openStatistics}
     >
       <Measurement
@@ -143,6 +150,7 @@ function ReadingTile({ gaugeTime, tileCount, ...props }: ReadingTileProps) {
 
 export function ReadingsCard({ device }: { device: Device }) {
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowWindow();
   const primaryReading = getPrimaryReading(device);
 
   if (!primaryReading) {
@@ -169,20 +177,25 @@ export function ReadingsCard({ device }: { device: Device }) {
   const otherReadings = device.latestReadings.filter(
     reading => reading !== primaryReading,
   );
+  const tileCount = otherReadings.length;
+  const columnCount = isNarrow || tileCount % 2 === 0 ? 2 : 3;
   return (
     <HeroCard
       variant={isCurrent ? (primaryReading.level ?? 'weather') : 'neutral'}
     >
       <ReadingGauge device={device} reading={primaryReading} />
-      {otherReadings.length > 0 && (
+      {tileCount > 0 && (
         <Row wrap gap="sm" align="stretch">
-          {otherReadings.map(reading => (
+          {otherReadings.map((reading, index) => (
             <ReadingTile
               key={reading.metric}
               device={device}
               reading={reading}
               gaugeTime={formatTimestamp(primaryReading.at)}
-              tileCount={otherReadings.length}
+              columnCount={columnCount}
+              isAloneInRow={
+                index === tileCount - 1 && index % columnCount === 0
+              }
             />
           ))}
         </Row>
@@ -193,6 +206,5 @@ export function ReadingsCard({ device }: { device: Device }) {
 
 const styles = StyleSheet.create({
   gauge: { alignSelf: 'center' },
-  // Two to a row, so that four tiles do not wrap as three and one.
   pairedTile: { flexBasis: '40%' },
 });

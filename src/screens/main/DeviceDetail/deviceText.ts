@@ -5,8 +5,15 @@ import { joinDetails } from '../../../utils/formatText';
 // The Moderate limit of a pollutant is at this share of the gauge.
 const MODERATE_LIMIT_FRACTION = 0.75;
 
-/** "Online · last seen just now". */
-export function describeConnection(device: Device, now: number): string {
+/** `isOnline` is the phone's state; without it the device's state is unconfirmed. */
+export function describeConnection(
+  device: Device,
+  isOnline: boolean,
+  now: number,
+): string {
+  if (!isOnline && device.lastSeenAt) {
+    return `Last seen ${formatAge(device.lastSeenAt, now)}`;
+  }
   return joinDetails(
     device.online ? 'Online' : 'Offline',
     device.lastSeenAt
@@ -15,12 +22,16 @@ export function describeConnection(device: Device, now: number): string {
   );
 }
 
-export function describePower(device: Device, now: number): string {
+export function describePower(
+  device: Device,
+  isOnline: boolean,
+  now: number,
+): string {
   const { online, power, runningSince } = device;
   if (power === null) {
     return 'Not reported yet';
   }
-  if (!online) {
+  if (!online || !isOnline) {
     return power ? 'On when last seen' : 'Off when last seen';
   }
   if (!power) {

@@ -6,6 +6,7 @@ import {
 } from '../../../components/common';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDevice } from '../../../hooks/useDevices';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { MainStackProps } from '../../../routes/types';
 import type { Device } from '../../../types/api';
 import { sortByRemainingLife } from '../../../utils/consumables';
@@ -52,13 +53,14 @@ export function DeviceDetailScreen({
 }: MainStackProps<'DeviceDetail'>) {
   const query = useDevice(route.params.deviceId);
   const now = useCurrentTime();
+  const isOnline = useIsOnline();
   const device = query.data;
 
   return (
     <Screen
       testID="device-screen"
       title={device?.name ?? 'Device'}
-      subtitle={device && describeConnection(device, now)}
+      subtitle={device && describeConnection(device, isOnline, now)}
       action={device && <DeviceMenu device={device} />}
       onBack={navigation.goBack}
       onRefresh={query.refetch}

@@ -1,9 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
 import { Controller, useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import {
   LinkCard,
+  Screen,
   SectionHeading,
   showToast,
   TextField,
@@ -23,6 +25,8 @@ import {
 } from './coordinates';
 import { CurrentLocationButton } from './CurrentLocationButton';
 
+export const TITLE = 'Home location';
+
 // About 100 m, which is finer than any forecast.
 const CURRENT_LOCATION_FRACTION_DIGITS = 3;
 // The decimal pad of iOS has no minus key.
@@ -35,6 +39,7 @@ const FIELDS = [
 ] as const;
 
 export function LocationForm({ home }: { home: Home }) {
+  const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const updateHome = useUpdateHome(home.id);
   const form = useForm({
@@ -67,7 +72,19 @@ export function LocationForm({ home }: { home: Home }) {
     formatNumberInput(roundNumber(degrees, CURRENT_LOCATION_FRACTION_DIGITS));
 
   return (
-    <>
+    <Screen
+      testID="home-location-screen"
+      title={TITLE}
+      subtitle={home.name}
+      onBack={navigation.goBack}
+      footer={
+        <FormFooter
+          control={form.control}
+          label="Save location"
+          onSubmit={submit}
+        />
+      }
+    >
       <LinkCard
         icon="home-map-marker"
         tone="info"
@@ -117,12 +134,7 @@ export function LocationForm({ home }: { home: Home }) {
           )}
         />
       ))}
-      <FormFooter
-        control={form.control}
-        label="Save location"
-        onSubmit={submit}
-      />
       <UnsavedChangesGuard control={form.control} />
-    </>
+    </Screen>
   );
 }

@@ -2,25 +2,21 @@ import { Screen } from '../../../components/common';
 import { HomeContent } from '../../../components/homes/HomeContent';
 import { useHomes } from '../../../hooks/useHomes';
 import type { MainStackProps } from '../../../routes/types';
-import { LocationForm } from './LocationForm';
+import { LocationForm, TITLE } from './LocationForm';
 
 export function HomeLocationScreen({
   navigation,
   route,
 }: MainStackProps<'HomeLocation'>) {
   const { homeId } = route.params;
-  const homeName = useHomes().data?.find(({ id }) => id === homeId)?.name;
+  const home = useHomes().data?.find(({ id }) => id === homeId);
 
+  if (home) {
+    return <LocationForm home={home} />;
+  }
   return (
-    <Screen
-      testID="home-location-screen"
-      title="Home location"
-      subtitle={homeName}
-      onBack={navigation.goBack}
-    >
-      <HomeContent homeId={homeId}>
-        {home => <LocationForm home={home} />}
-      </HomeContent>
+    <Screen title={TITLE} onBack={navigation.goBack}>
+      <HomeContent homeId={homeId}>{() => null}</HomeContent>
     </Screen>
   );
 }

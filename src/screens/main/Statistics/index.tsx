@@ -57,14 +57,14 @@ export function StatisticsScreen({
   const statistics = statisticsQuery.data;
   const hasReadings = statistics && statistics.chartPoints.length > 0;
 
-  const refresh = () =>
+  const refetchAll = () =>
     Promise.all([devicesQuery.refetch(), device && statisticsQuery.refetch()]);
 
   return (
     <Screen
       testID="statistics-screen"
       title="Statistics"
-      onRefresh={refresh}
+      onRefresh={refetchAll}
       action={
         device && (
           <CircleButton
