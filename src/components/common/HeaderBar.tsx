@@ -32,7 +32,7 @@ export function HeaderBar({
     <Typography
       role="heading"
       variant={onBack ? 'reading' : 'title'}
-      numberOfLines={2}
+      numberOfLines={onBack ? 2 : 1}
     >
       {title}
     </Typography>
