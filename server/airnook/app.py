@@ -20,6 +20,8 @@ from airnook.realtime.server import init_socket_server
 from airnook.settings import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+# The default `random_page_cost` assumes spinning disks, and scans whole tables for small batches.
+SESSION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
 
 
 def forbid_caching(response: Response) -> Response:
@@ -45,7 +47,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+            "connect_args": {"options": SESSION_OPTIONS, "connect_timeout": 5},
         },
     )
     app.extensions["settings"] = settings

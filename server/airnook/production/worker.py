@@ -2,6 +2,8 @@
 
 import logging
 
+import gc
+
 from celery import Celery
 from celery.signals import beat_init, setup_logging, worker_ready
 
@@ -10,6 +12,8 @@ from airnook.wsgi import app
 logger = logging.getLogger(__name__)
 
 celery: Celery = app.extensions["celery"]
+# Keeps the imported modules out of every full garbage collection.
+gc.freeze()
 
 
 @setup_logging.connect
