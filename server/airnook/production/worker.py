@@ -1,8 +1,7 @@
 """The entry of the worker and beat processes."""
 
-import logging
-
 import gc
+import logging
 
 from celery import Celery
 from celery.signals import beat_init, setup_logging, worker_ready
