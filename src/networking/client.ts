@@ -67,7 +67,7 @@ export async function callApi<Data>(
     timeoutMs = REQUEST_TIMEOUT_MS,
   }: RequestOptions = {},
 ): Promise<Data> {
-  // React Native has no AbortSignal.timeout.
+  // React Native has no ready-made timeout signal.
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   const api = createClient<paths>({

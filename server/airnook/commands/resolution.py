@@ -58,8 +58,7 @@ def confirm_commands(reports: Sequence[tuple[UUID, DeviceReport]]) -> None:
     """Mark as done the pending commands that the `(device_id, report)` pairs confirm."""
     confirmations = defaultdict(list)
     for device_id, report in reports:
-        if report.command_id or report.confirms_by_state:
-            confirmations[device_id].append(report)
+        confirmations[device_id].append(report)
     if not confirmations:
         return
     commands = db.session.scalars(

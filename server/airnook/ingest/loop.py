@@ -1,6 +1,5 @@
 """The ingest process: receive a batch, commit it, acknowledge it."""
 
-import gc
 import logging
 import signal
 import threading
@@ -13,6 +12,7 @@ from sqlalchemy.exc import DataError, DBAPIError, IntegrityError
 from airnook.clock import get_current_time
 from airnook.context import get_gateways
 from airnook.database import commit_transaction, db
+from airnook.garbage_collection import tune_garbage_collector
 from airnook.gateways.device_cloud import DeviceMessage
 from airnook.ingest.batch import ingest_messages
 from airnook.offline.heartbeat import HEARTBEAT_INTERVAL, record_heartbeat
@@ -90,8 +90,7 @@ class IngestLoop:
 def run_ingest(app: Flask) -> None:
     """Process batches until SIGINT or SIGTERM."""
     loop = IngestLoop(app)
-    # Keeps the imported modules out of every full garbage collection.
-    gc.freeze()
+    tune_garbage_collector()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: loop.stop_event.set())
     while not loop.stop_event.is_set():

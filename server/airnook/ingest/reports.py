@@ -4,6 +4,7 @@ import logging
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
 from airnook.alerts.service import clear_alerts
 from airnook.commands.resolution import confirm_commands
@@ -30,6 +31,21 @@ def end_offline_periods(states: Sequence[StateRecord], now: datetime) -> None:
     for state in returned_states:
         state.offline_alerted = False
     clear_alerts({state.device_id: now for state in returned_states})
+
+
+def confirm_commands_and_queue_statuses(
+    reports: Sequence[tuple[UUID, DeviceReport]], now: datetime
+) -> None:
+    """Order the events so that a done event follows its own device's status, and no other."""
+    confirmations = [
+        (device_id, report)
+        for device_id, report in reports
+        if report.command_id or report.confirms_by_state
+    ]
+    confirming_ids = {device_id for device_id, _ in confirmations}
+    queue_status_events(confirming_ids, now)
+    confirm_commands(confirmations)
+    queue_status_events({device_id for device_id, _ in reports} - confirming_ids, now)
 
 
 def store_reports(reports: Sequence[DeviceReport], now: datetime) -> list[DeviceReport]:
@@ -69,7 +85,5 @@ def store_reports(reports: Sequence[DeviceReport], now: datetime) -> list[Device
     update_rows(UPDATE_STATES, states)
     rule_evaluator.store_outcome()
     apply_counters(counters, now)
-    # The status goes first, so that a control shows its new value when its command completes.
-    queue_status_events([state.device_id for state in states], now)
-    confirm_commands(claimed_reports)
+    confirm_commands_and_queue_statuses(claimed_reports, now)
     return unclaimed_reports

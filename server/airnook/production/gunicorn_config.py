@@ -1,8 +1,8 @@
 """The settings of the web process."""
 
-import gc
 import os
 
+from airnook.garbage_collection import tune_garbage_collector
 from airnook.production.settings import load_settings
 
 # Invalid settings stop the master process here; in a worker they would cause endless restarts.
@@ -18,5 +18,4 @@ control_socket_disable = True
 
 
 def post_worker_init(worker: object) -> None:
-    """Exclude the imported modules from garbage collection: scanning them stalls requests."""
-    gc.freeze()
+    tune_garbage_collector()

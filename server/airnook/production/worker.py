@@ -1,18 +1,17 @@
 """The entry of the worker and beat processes."""
 
-import gc
 import logging
 
 from celery import Celery
 from celery.signals import beat_init, setup_logging, worker_ready
 
+from airnook.garbage_collection import tune_garbage_collector
 from airnook.wsgi import app
 
 logger = logging.getLogger(__name__)
 
 celery: Celery = app.extensions["celery"]
-# Keeps the imported modules out of every full garbage collection.
-gc.freeze()
+tune_garbage_collector()
 
 
 @setup_logging.connect
